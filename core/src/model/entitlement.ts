@@ -1,0 +1,5 @@
+export interface Entitlement {
+  isPro: boolean;
+  productId: string;
+  verifiedAt: number;
+}
