@@ -1,0 +1,3 @@
+export function cityTable() {
+  return { rows: '' };
+}
