@@ -1,5 +1,4 @@
-export interface Entitlement {
-  isPro: boolean;
-  productId: string;
-  verifiedAt: number;
-}
+import * as z from 'zod';
+
+export const entitlementSchema = z.object({ isPro: z.boolean(), productId: z.string(), verifiedAt: z.number() });
+export type Entitlement = z.infer<typeof entitlementSchema>;

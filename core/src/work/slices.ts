@@ -1,7 +1,7 @@
 /** Long work, written to `yield` every few milliseconds so that the screen can be drawn in between. */
 export type Work<Result> = Generator<void, Result, void>;
 
-const SLICE_MS = 25;
+const SLICE_MS = 20;
 const SORTED_AT_ONCE = 512;
 
 export class Cancelled extends Error {
@@ -14,15 +14,26 @@ export function stopIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new Cancelled();
 }
 
-export async function inSlices<Result>(work: Work<Result>, signal?: AbortSignal): Promise<Result> {
-  for (;;) {
-    stopIfCancelled(signal);
-    const sliceEnd = Date.now() + SLICE_MS;
-    do {
-      const step = work.next();
-      if (step.done) return step.value;
-    } while (Date.now() < sliceEnd);
+/** Gives a function to await between steps of work, which lets the screen draw whenever a slice is used up. */
+export function pacer(signal?: AbortSignal): () => Promise<void> | undefined {
+  let sliceEnd = Date.now() + SLICE_MS;
+  const rest = async (): Promise<void> => {
     await new Promise((resume) => setTimeout(resume, 0));
+    sliceEnd = Date.now() + SLICE_MS;
+  };
+  return () => {
+    stopIfCancelled(signal);
+    return Date.now() < sliceEnd ? undefined : rest();
+  };
+}
+
+export async function inSlices<Result>(work: Work<Result>, signal?: AbortSignal): Promise<Result> {
+  const pace = pacer(signal);
+  for (;;) {
+    const resting = pace();
+    if (resting) await resting;
+    const step = work.next();
+    if (step.done) return step.value;
   }
 }
 
