@@ -1,0 +1,32 @@
+import type { RgbImage } from '../analyzer/rgbImage';
+import { openHeic } from './heic/openHeic';
+import type { ImageFile } from './imageFile';
+import { checkedByteSize } from './limits';
+import { openStandard } from './openStandard';
+import { openRaw } from './raw/openRaw';
+import type { Size } from './size';
+
+export interface OpenImage {
+  /** As displayed. */
+  size: Size;
+  /** At the size that `fitted` gives. */
+  decode(longerSide: number): Promise<RgbImage>;
+  /** The small rendering that a file carries where the picture itself is slow to decode. */
+  thumbnail?(longerSide: number): Promise<RgbImage | null>;
+}
+
+/**
+ * Reads only the header, and leaves nothing to close. It and what it returns reject with an `UnreadableImage`
+ * where the file is at fault, and with the system's error where the disk is.
+ */
+export async function openImage(file: ImageFile): Promise<OpenImage> {
+  const byteSize = await checkedByteSize(file);
+  switch (file.format) {
+    case 'standard':
+      return openStandard(file.path);
+    case 'heic':
+      return openHeic(file.path);
+    case 'raw':
+      return openRaw(file.path, byteSize);
+  }
+}

@@ -1,0 +1,32 @@
+import type { Metadata, SharpOptions } from 'sharp';
+import { checkPixels, MAX_MEGAPIXELS } from './limits';
+import { loadSharp } from './loadSharp';
+import type { OpenImage } from './openImage';
+import { toRgb } from './pixels';
+import { fitted } from './size';
+import { decoding } from './unreadableImage';
+
+// By default sharp also fails on warnings, which the sound JPEGs of many cameras raise.
+const READING: SharpOptions = { failOn: 'error', autoOrient: true, limitInputPixels: MAX_MEGAPIXELS * 1e6 };
+
+export async function readHeader(path: string, embedded?: Buffer): Promise<Metadata> {
+  const sharp = await loadSharp();
+  const header = await decoding(path, () =>
+    sharp(embedded ?? path, { ...READING, limitInputPixels: false }).metadata(),
+  );
+  checkPixels(header);
+  return header;
+}
+
+/** Opens the file at `path`, or a picture that is `embedded` in it. */
+export async function openStandard(path: string, embedded?: Buffer): Promise<OpenImage> {
+  const sharp = await loadSharp();
+  const { autoOrient: size } = await readHeader(path, embedded);
+  return {
+    size,
+    decode: (longerSide) =>
+      decoding(path, () =>
+        toRgb(sharp(embedded ?? path, READING).resize({ ...fitted(size, longerSide), fit: 'fill' })),
+      ),
+  };
+}

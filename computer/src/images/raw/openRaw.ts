@@ -1,0 +1,61 @@
+import { open } from 'node:fs/promises';
+import { checkPixels } from '../limits';
+import type { OpenImage } from '../openImage';
+import { openStandard } from '../openStandard';
+import { largestOf, longerSideOf, pixelsIn, type Size } from '../size';
+import { TAG } from '../tiffTags';
+import { UnreadableImage } from '../unreadableImage';
+import { withExif } from '../writeTiff';
+import { type EmbeddedJpeg, embeddedJpegsIn } from './embeddedJpegs';
+import { type RawHeader, rawHeaderIn } from './rawHeader';
+
+const HEAD_BYTES = 2 ** 18;
+const AMPLE_PREVIEW_SIDE = 1400;
+const MOST_JPEG_BYTES_A_PIXEL = 2;
+
+async function readPart(path: string, start: number, end: number): Promise<Buffer> {
+  const file = await open(path);
+  try {
+    const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(end - start), 0, end - start, start);
+    return buffer.subarray(0, bytesRead);
+  } finally {
+    await file.close();
+  }
+}
+
+/** Most cameras put a large preview near the start, which spares reading the sensor data. */
+async function survey(path: string, byteSize: number): Promise<{ header: RawHeader | null; jpeg?: EmbeddedJpeg }> {
+  for (let length = HEAD_BYTES; ; length *= 8) {
+    const head = await readPart(path, 0, Math.min(length, byteSize));
+    const jpeg = largestOf(embeddedJpegsIn(head));
+    const isAmple = jpeg && longerSideOf(jpeg) >= AMPLE_PREVIEW_SIDE;
+    if (isAmple || length >= byteSize) return { header: rawHeaderIn(head), jpeg };
+  }
+}
+
+function turned({ width, height }: Size, orientation: number): Size {
+  return orientation >= 5 ? { width: height, height: width } : { width, height };
+}
+
+/** A RAW is seen through the preview that its camera rendered. */
+export async function openRaw(path: string, byteSize: number): Promise<OpenImage> {
+  const { header, jpeg } = await survey(path, byteSize);
+  if (!jpeg) {
+    if (!header?.startsWithRgb) throw new UnreadableImage('This RAW file holds no preview that can be read.');
+    return { ...(await openStandard(path)), size: turned(header.size, header.orientation) };
+  }
+  checkPixels(jpeg);
+
+  const openPreview = async (length: number): Promise<OpenImage> => {
+    const bytes = await readPart(path, jpeg.start, Math.min(jpeg.start + length, byteSize));
+    return openStandard(
+      path,
+      header ? withExif(bytes, { [TAG.orientation]: { shorts: [header.orientation] } }) : bytes,
+    );
+  };
+  return {
+    size: header ? turned(largestOf([header.size, jpeg])!, header.orientation) : (await openPreview(HEAD_BYTES)).size,
+    decode: async (longerSide) =>
+      (await openPreview(HEAD_BYTES + pixelsIn(jpeg) * MOST_JPEG_BYTES_A_PIXEL)).decode(longerSide),
+  };
+}
