@@ -1,0 +1,57 @@
+import { showSamePicture } from '../likeness/samePicture';
+import type { JudgedPhoto, PhotoAnalysis } from '../model/analysis';
+import { hasSubtype, type PhotoRef } from '../model/photo';
+import { haveDifferentCaptureTimes, subSecondsOf } from './captureTime';
+import { formatOf } from './fileFormat';
+import { isToldByItsLook } from './retakes';
+
+const SIZE_SPREAD_OF_FRAMES = 0.15;
+
+/** Resizing rounds a side by up to a pixel. Any more is a crop. */
+function haveSameShape(a: PhotoRef, b: PhotoRef): boolean {
+  return Math.abs(a.width * b.height - b.width * a.height) <= Math.max(a.width + a.height, b.width + b.height);
+}
+
+/** As two frames from one camera are. */
+function areSavedAlike(a: PhotoRef, b: PhotoRef): boolean {
+  const sizesTellNothing =
+    a.isByteSizeEstimated || b.isByteSizeEstimated || (hasSubtype(a, 'live') && hasSubtype(b, 'live'));
+  return (
+    a.width === b.width &&
+    a.hasCameraTime === b.hasCameraTime &&
+    a.metadataCount === b.metadataCount &&
+    (sizesTellNothing ||
+      Math.abs(a.byteSize - b.byteSize) <= SIZE_SPREAD_OF_FRAMES * Math.max(a.byteSize, b.byteSize)) &&
+    formatOf(a) === formatOf(b)
+  );
+}
+
+function measureExactlyAlike(a: PhotoAnalysis, b: PhotoAnalysis): boolean {
+  return (
+    a.quality === b.quality &&
+    a.signature.every((value, i) => value === b.signature[i]) &&
+    a.featurePrint.every((value, i) => value === b.featurePrint[i])
+  );
+}
+
+/** A blink on a tripod is too small for a signature, so a copy must also show a sign of having been saved again. */
+function mayBeTwoFrames(a: JudgedPhoto, b: JudgedPhoto): boolean {
+  const shareAnInstant = subSecondsOf(a.photo) > 0 && subSecondsOf(a.photo) === subSecondsOf(b.photo);
+  return !shareAnInstant && areSavedAlike(a.photo, b.photo) && !measureExactlyAlike(a.analysis, b.analysis);
+}
+
+export function areSeparateCaptures(a: PhotoRef, b: PhotoRef): boolean {
+  return (a.burstId !== null && b.burstId !== null) || haveDifferentCaptureTimes(a, b);
+}
+
+/** Whether one is the other resized, recompressed, converted or with other metadata. */
+export function areResavedCopies(a: JudgedPhoto, b: JudgedPhoto): boolean {
+  return (
+    !areSeparateCaptures(a.photo, b.photo) &&
+    haveSameShape(a.photo, b.photo) &&
+    isToldByItsLook(a) &&
+    isToldByItsLook(b) &&
+    !mayBeTwoFrames(a, b) &&
+    showSamePicture(a.analysis.signature, b.analysis.signature)
+  );
+}
