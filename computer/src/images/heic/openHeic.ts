@@ -5,9 +5,10 @@ import { readHeader } from '../openStandard';
 import { resized } from '../pixels';
 import { fitted, type Size } from '../size';
 import { UnreadableImage } from '../unreadableImage';
-import { isDisplayP3, type Picture, primaryPicture, stripsOf, thumbnailOf } from './heifPictures';
+import { isDisplayP3, type Picture, primaryPicture, thumbnailOf } from './heifPictures';
 import { isCutShort } from './isCutShort';
 import { type HeifScope, withLibheif } from './libheif';
+import { stripsOf } from './strips';
 import { displayP3Profile, toSrgb } from './toSrgb';
 
 /** Nothing is shown or judged larger, and a 200 MP picture is then never held whole. */
