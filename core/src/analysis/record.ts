@@ -11,18 +11,19 @@ const AT = {
   isAnalysed: 1,
   revision: 2,
   modifiedAt: 4,
-  cause: 12,
-  analyzedAt: 12,
-  sharpness: 20,
-  eyesOpen: 22,
-  framing: 24,
-  exposure: 26,
-  content: 28,
-  preview: 29,
-  printLength: 30,
-  signatureLength: 32,
-  hashLength: 34,
-  print: 35,
+  byteSize: 12,
+  cause: 20,
+  analyzedAt: 20,
+  sharpness: 28,
+  eyesOpen: 30,
+  framing: 32,
+  exposure: 34,
+  content: 36,
+  preview: 37,
+  printLength: 38,
+  signatureLength: 40,
+  hashLength: 42,
+  print: 43,
 } as const;
 const LAYOUT = 1;
 const FACE_BYTES = 10;
@@ -116,6 +117,7 @@ export function encodeRecord(photo: PhotoRef, finding: Finding, revision: number
   bytes[AT.layout] = LAYOUT;
   view.setUint16(AT.revision, revision);
   view.setFloat64(AT.modifiedAt, photo.modifiedAt);
+  view.setFloat64(AT.byteSize, photo.byteSize);
   return bytes;
 }
 
@@ -134,7 +136,9 @@ export function decodeRecord(photo: PhotoRef, bytes: Uint8Array, revision: numbe
   if (bytes.length < AT.cause || bytes[AT.layout] !== LAYOUT) return null;
   const { buffer, byteOffset } = bytes;
   const view = new DataView(buffer, byteOffset, bytes.length);
-  if (view.getUint16(AT.revision) !== revision || view.getFloat64(AT.modifiedAt) !== photo.modifiedAt) return null;
+  if (view.getUint16(AT.revision) !== revision) return null;
+  if (view.getFloat64(AT.modifiedAt) !== photo.modifiedAt || view.getFloat64(AT.byteSize) !== photo.byteSize)
+    return null;
   if (!bytes[AT.isAnalysed]) return { cause: new TextDecoder().decode(bytes.subarray(AT.cause)), isLasting: true };
   if (bytes.length < AT.print) return null;
 

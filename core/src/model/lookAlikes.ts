@@ -14,3 +14,8 @@ export interface LookAlikeSet {
   /** Best first. A `single` holds one shot, the others at least two. */
   shots: readonly [Shot, ...Shot[]];
 }
+
+/** Best first, each shot followed by its copies. */
+export function photosIn(set: LookAlikeSet): JudgedPhoto[] {
+  return set.shots.flatMap((shot) => [shot.original, ...shot.copies]);
+}

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { CATEGORIES, SCOPES, SECTIONS, STRICTNESSES } from './options';
+import type { Review } from './review';
 
 const ids = z.array(z.string());
 
@@ -38,3 +39,8 @@ export type CleanupSweep = z.infer<typeof sweepSchema>;
 
 export type SweepSetup = Pick<CleanupSweep, 'scope' | 'fromDate' | 'strictness' | 'categories'>;
 export type Decisions = Pick<CleanupSweep, 'userKeptIds' | 'userDeletedIds'>;
+
+export interface OpenSweep {
+  sweep: CleanupSweep;
+  review: Review;
+}

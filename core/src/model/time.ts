@@ -7,17 +7,27 @@ export const DAY = 24 * HOUR;
 /** A calendar date, as `2024-05-31`. Such texts sort by date. */
 export type Day = string;
 
-type Moment = Pick<PhotoRef, 'createdAt' | 'utcOffset'>;
+type CaptureTime = Pick<PhotoRef, 'createdAt' | 'utcOffset'>;
 
 const MONTHS = 'January February March April May June July August September October November December'.split(' ');
 
 /** The time on the clocks where the photo was taken, written as if it were UTC. */
-function wallClock({ createdAt, utcOffset }: Moment): number {
+function wallClock({ createdAt, utcOffset }: CaptureTime): number {
   return createdAt + utcOffset * MINUTE;
 }
 
-export function localDay(moment: Moment): Day {
-  return new Date(wallClock(moment)).toISOString().slice(0, 10);
+function dayOn(clock: number): Day {
+  return new Date(clock).toISOString().slice(0, 10);
+}
+
+export function localDay(time: CaptureTime): Day {
+  return dayOn(wallClock(time));
+}
+
+/** The first and last local days of at least one photo. */
+export function daySpan(times: readonly CaptureTime[]): { from: Day; to: Day } {
+  const clocks = times.map(wallClock);
+  return { from: dayOn(clocks.reduce((a, b) => Math.min(a, b))), to: dayOn(clocks.reduce((a, b) => Math.max(a, b))) };
 }
 
 export function deviceDay(time: number): Day {
@@ -25,15 +35,15 @@ export function deviceDay(time: number): Day {
 }
 
 /** Both end days are included, and a missing one leaves that end open. */
-export function takenBetween(from: Day | null, to: Day | null): (moment: Moment) => boolean {
+export function takenBetween(from: Day | null, to: Day | null): (time: CaptureTime) => boolean {
   const start = from === null ? -Infinity : Date.parse(from);
   const end = to === null ? Infinity : Date.parse(to) + DAY;
-  return (moment) => wallClock(moment) >= start && wallClock(moment) < end;
+  return (time) => wallClock(time) >= start && wallClock(time) < end;
 }
 
-export function localIsoTime(moment: Moment): string {
-  const offset = new Date(Math.abs(moment.utcOffset) * MINUTE).toISOString().slice(11, 16);
-  return `${new Date(wallClock(moment)).toISOString().slice(0, 19)}${moment.utcOffset < 0 ? '-' : '+'}${offset}`;
+export function localIsoTime(time: CaptureTime): string {
+  const offset = new Date(Math.abs(time.utcOffset) * MINUTE).toISOString().slice(11, 16);
+  return `${new Date(wallClock(time)).toISOString().slice(0, 19)}${time.utcOffset < 0 ? '-' : '+'}${offset}`;
 }
 
 function partsOf(day: Day): { year: string; month: string; date: number } {

@@ -20,3 +20,19 @@ export function sumOf<Item>(items: Iterable<Item>, valueOf: (item: Item) => numb
   for (const item of items) sum += valueOf(item);
   return sum;
 }
+
+export function cached<Key, Value>(values: Map<Key, Value>, key: Key, make: () => Value): Value {
+  let value = values.get(key);
+  if (value === undefined) values.set(key, (value = make()));
+  return value;
+}
+
+/** Cuts a list wherever an item does not belong with the one before it. */
+export function splitWhere<Item>(items: readonly Item[], isBreak: (before: Item, item: Item) => boolean): Item[][] {
+  const runs: Item[][] = [];
+  items.forEach((item, i) => {
+    if (i === 0 || isBreak(items[i - 1]!, item)) runs.push([item]);
+    else runs[runs.length - 1]!.push(item);
+  });
+  return runs;
+}

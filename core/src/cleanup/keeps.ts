@@ -1,0 +1,22 @@
+import type { AssetId } from '../model/photo';
+import type { Storage } from '../ports';
+import { storedSelections, storedSweeps } from '../storage/userData';
+import { isFinished } from './sweepStates';
+
+export async function idsInSelections(storage: Storage): Promise<AssetId[]> {
+  return (await storedSelections(storage).all()).flatMap(({ resultIds, pinnedIn }) => [...resultIds, ...pinnedIn]);
+}
+
+/** The photos that the user has shown that they want. */
+export async function wantedIds(storage: Storage): Promise<Set<AssetId>> {
+  const kept = (await storedSweeps(storage).all()).flatMap((sweep) => sweep.userKeptIds);
+  return new Set([...kept, ...(await idsInSelections(storage))]);
+}
+
+/** Lets photos kept in earlier sweeps be proposed again. */
+export async function forgetKeeps(storage: Storage): Promise<void> {
+  const sweeps = storedSweeps(storage);
+  for (const sweep of await sweeps.all()) {
+    if (isFinished(sweep) && sweep.userKeptIds.length > 0) await sweeps.put(sweep.id, { ...sweep, userKeptIds: [] });
+  }
+}

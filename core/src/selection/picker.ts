@@ -1,0 +1,92 @@
+import type { Survey } from '../analysis/survey';
+import type { JudgedPhoto } from '../model/analysis';
+import { photosIn, type LookAlikeSet } from '../model/lookAlikes';
+import type { AssetId } from '../model/photo';
+import type { Choice } from '../model/selection';
+import { cached } from '../work/collections';
+import type { Work } from '../work/slices';
+import { momentsOf } from './moments';
+import { noveltyTable } from './novelty';
+import { applyPins } from './pins';
+import { storyOrder } from './storyOrder';
+import { leadOf, tiersOf } from './tiers';
+import { weightedOrder } from './weightedOrder';
+
+const DIVERSITY_OF_MIX = { best: 0, balanced: 50, story: null } as const;
+
+export interface Candidate {
+  judged: JudgedPhoto;
+  set: LookAlikeSet;
+  /** Its place in capture order. */
+  index: number;
+}
+
+/** Picks from one source, again and again. It keeps each order that it has worked out. */
+export interface Picker {
+  /** In capture order. */
+  photos: readonly JudgedPhoto[];
+  /** How many can be picked before look-alikes, screenshots or failed shots have to fill in. */
+  distinctCount: number;
+  find(id: AssetId): Candidate | undefined;
+  /** In capture order. More than `size` only where the pinned-in photos outnumber it. */
+  pick(choice: Choice): AssetId[];
+  /** Optional work for idle time, after which the slider is quick at any size. */
+  warmUp(): Work<void>;
+}
+
+/** The weight of novelty, from 0 to 100, or null for a story. */
+export function diversityOf({ mix, diversity }: Pick<Choice, 'mix' | 'diversity'>): number | null {
+  return diversity ?? DIVERSITY_OF_MIX[mix];
+}
+
+/** Can be walked many times, while its source is walked once, and no further than is asked. */
+function replayable<Item>(source: Iterator<Item>): Iterable<Item> {
+  const seen: Item[] = [];
+  return {
+    *[Symbol.iterator]() {
+      for (let i = 0; ; i++) {
+        if (i === seen.length) {
+          const step = source.next();
+          if (step.done) return;
+          seen.push(step.value);
+        }
+        yield seen[i]!;
+      }
+    },
+  };
+}
+
+export function createPicker({ photos, sets }: Pick<Survey, 'photos' | 'sets'>): Picker {
+  const { leads, runnersUp, lastResorts, copies } = tiersOf(sets);
+  const novelty = noveltyTable(leads);
+  const moments = momentsOf(photos);
+  const setOf = new Map(sets.flatMap((set) => photosIn(set).map((judged) => [judged, set] as const)));
+  const candidates = new Map(
+    photos.map((judged, index) => [judged.photo.assetId, { judged, set: setOf.get(judged)!, index }]),
+  );
+  const orders = new Map<number | null, Iterable<JudgedPhoto>>();
+
+  function* wholeOrder(diversity: number | null): Generator<JudgedPhoto> {
+    if (diversity === null) yield* storyOrder(leads, moments);
+    else yield* diversity === 0 ? leads : weightedOrder(leads, novelty, diversity / 100);
+    yield* [...runnersUp, ...lastResorts, ...copies];
+  }
+
+  const present = (ids: readonly AssetId[]): Set<JudgedPhoto> =>
+    new Set(ids.flatMap((id) => candidates.get(id)?.judged ?? []));
+
+  return {
+    photos,
+    distinctCount: leads.length,
+    find: (id) => candidates.get(id),
+    pick(choice) {
+      const diversity = diversityOf(choice);
+      const order = cached(orders, diversity, () => replayable(wholeOrder(diversity)));
+      const pins = { pinnedIn: present(choice.pinnedIn), pinnedOut: present(choice.pinnedOut) };
+      const chosen = applyPins(order, choice.size, pins, (judged) => leadOf(setOf.get(judged)!));
+      const indexes = Uint32Array.from(chosen, ({ photo }) => candidates.get(photo.assetId)!.index).sort();
+      return Array.from(indexes, (index) => photos[index]!.photo.assetId);
+    },
+    warmUp: novelty.fill,
+  };
+}
