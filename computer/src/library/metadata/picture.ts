@@ -1,0 +1,92 @@
+import ExifReader, { type ExpandedTags } from 'exifreader';
+import { readFileSync } from 'node:fs';
+import type { ImageFile } from '../../images/imageFile';
+import { checkedByteSize } from '../../images/limits';
+import { exifFacts } from './exif';
+import type { Facts } from './facts';
+import { exifPartsOfRaw } from './rawContainers';
+import { readRange } from './readRange';
+import { parseXmp, xmpPacketsIn } from './xmp';
+
+const SHORT_HEAD_BYTES = 64 * 1024;
+const LONG_HEAD_BYTES = 1024 * 1024;
+
+interface Header {
+  bytes: Buffer;
+  tags: ExpandedTags;
+}
+
+/** No tags at all where the format is unknown. */
+function headerIn(bytes: Buffer): Header {
+  const excludeTags = {
+    xmp: true,
+    icc: true,
+    iptc: true,
+    mpf: true,
+    photoshop: true,
+    makerNotes: true,
+    thumbnail: true,
+    composite: true,
+  };
+  try {
+    return {
+      bytes,
+      tags: ExifReader.load(bytes, { expanded: true, includeOffsets: true, computed: true, excludeTags }),
+    };
+  } catch {
+    return { bytes, tags: {} };
+  }
+}
+
+function typeOf({ tags }: Header): string | undefined {
+  return tags.file?.FileType?.value;
+}
+
+function formatOf(header: Header, isNamedRaw: boolean): ImageFile['format'] | undefined {
+  const type = typeOf(header);
+  if (type === 'heic') return 'heic';
+  if (type === 'tiff') return isNamedRaw || header.bytes.toString('latin1', 8, 10) === 'CR' ? 'raw' : 'standard';
+  if (type && ['jpeg', 'png', 'webp', 'avif'].includes(type)) return 'standard';
+  return isNamedRaw || exifPartsOfRaw(header.bytes) ? 'raw' : undefined;
+}
+
+/** Most files have all their metadata in the first few KB. PNG, WebP, TIFF and some HEIC may have it anywhere. */
+async function completed(start: Header, path: string, size: number): Promise<Header> {
+  const isComplete = ({ bytes, tags }: Header): boolean =>
+    bytes.length >= size || tags.metadataRange?.complete === true;
+  if (isComplete(start)) return start;
+  if (typeOf(start) === 'jpeg') {
+    const longer = headerIn(await readRange(path, 0, LONG_HEAD_BYTES));
+    if (isComplete(longer)) return longer;
+  }
+  // Not async, so that one whole file is in memory at a time.
+  return headerIn(readFileSync(path));
+}
+
+async function rawHeader(path: string): Promise<Header> {
+  const bytes = await readRange(path, 0, LONG_HEAD_BYTES);
+  const parts = (exifPartsOfRaw(bytes) ?? [bytes]).map((part) => headerIn(part).tags);
+  return { bytes, tags: { exif: Object.assign({}, ...parts.map(({ exif }) => exif)), gps: parts[0]?.gps } };
+}
+
+function displayedSize(header: Header): Pick<Facts, 'width' | 'height'> {
+  const { file, pngFile, exif } = header.tags;
+  const width = (pngFile ?? file)?.['Image Width']?.value;
+  const height = (pngFile ?? file)?.['Image Height']?.value;
+  if (!width || !height) return {};
+  // HEIC and AVIF are turned by their container. Their EXIF orientation only repeats that.
+  const isTurned = ['heic', 'avif'].includes(typeOf(header) ?? '')
+    ? [90, 270].includes(Number(file?.Rotation?.value))
+    : [5, 6, 7, 8].includes(Number(exif?.Orientation?.value));
+  return isTurned ? { width: height, height: width } : { width, height };
+}
+
+/** Without a size where only the decoder can tell it. */
+export async function readPictureFacts(path: string, size: number, isNamedRaw: boolean): Promise<Facts> {
+  const start = headerIn(await readRange(path, 0, Math.min(size, SHORT_HEAD_BYTES)));
+  const format = formatOf(start, isNamedRaw);
+  await checkedByteSize({ path, format: format ?? 'standard' });
+  if (!format) return { problem: 'The file is not a picture in a supported format.' };
+  const header = await (format === 'raw' ? rawHeader(path) : completed(start, path, size));
+  return { format, ...displayedSize(header), ...exifFacts(header.tags, parseXmp(xmpPacketsIn(header.bytes))) };
+}
