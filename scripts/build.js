@@ -60,9 +60,16 @@ const cities = {
   },
 };
 
+const models = {
+  name: 'models',
+  sources: ['scripts/faceModels.js', 'package-lock.json'],
+  output: 'dist/models',
+  run: async () => (await import('./faceModels.js')).writeFaceModels(join(root, models.output)),
+};
+
 const cli = {
   name: 'cli',
-  sources: ['core/src', 'computer/src', 'scripts/bundleCli.js', 'scripts/faceModels.js', 'package-lock.json'],
+  sources: ['core/src', 'computer/src', 'scripts/bundleCli.js', 'package-lock.json'],
   output: 'dist/cli.js',
   run: async () => (await import('./bundleCli.js')).bundleCli(root),
 };
@@ -79,8 +86,10 @@ const web = {
   },
 };
 
+const TARGETS = { cli: [models, cli], web: [web] };
+
 export async function build(...targets) {
-  for (const target of [packages, cities, ...targets.map((name) => ({ cli, web })[name])]) await step(target);
+  for (const needed of [packages, cities, ...targets.flatMap((name) => TARGETS[name])]) await step(needed);
 }
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) await build(...process.argv.slice(2));

@@ -23,7 +23,7 @@ const PRAISE: Record<Merit, string> = {
 };
 const PRAISED_FROM = 0.65;
 
-function drawbackOf(judged: JudgedPhoto): string | null {
+export function drawbackOf(judged: JudgedPhoto): string | null {
   if (hasSubtype(judged.photo, 'screenshot')) return 'Screenshot';
   const flaw = flawOf(judged, { strictness: 'balanced', categories: CATEGORIES });
   if (flaw) return REASON_TEXTS[flaw.reason];

@@ -1,0 +1,41 @@
+import { decodeMultiStream, encode } from '@msgpack/msgpack';
+import type { Frame, LocalApi, Update } from '@photo-cleaner/core/localApi';
+import { pacer } from '@photo-cleaner/core/work/slices';
+
+const LOST = 'Lost contact with photo-cleaner. Check that it is still running in your terminal.';
+
+/** Rejects with a sentence for the user, unless the local process answers and agrees. */
+export async function fetchLocal(address: string, init?: RequestInit): Promise<Response> {
+  const response = await fetch(address, init).catch(() => Promise.reject(new Error(LOST)));
+  if (!response.ok) throw new Error(await response.text());
+  return response;
+}
+
+async function* framesOf(response: Response): AsyncGenerator<Frame> {
+  try {
+    yield* decodeMultiStream(response.body!) as AsyncGenerator<Frame>;
+  } catch {
+    throw new Error(LOST);
+  }
+}
+
+export async function callLocal<Name extends keyof LocalApi>(
+  name: Name,
+  values: Parameters<LocalApi[Name]>,
+  onUpdate?: (update: Update) => void,
+): Promise<Awaited<ReturnType<LocalApi[Name]>>> {
+  const response = await fetchLocal(`/api/${name}`, { method: 'POST', body: encode(values).slice() });
+  const pace = pacer();
+  let last: Frame | undefined;
+  for await (last of framesOf(response)) {
+    if ('result' in last || 'error' in last) continue;
+    onUpdate?.(last);
+    await pace();
+  }
+  if (last && 'result' in last) return last.result as Awaited<ReturnType<LocalApi[Name]>>;
+  throw new Error(last && 'error' in last ? last.error : LOST);
+}
+
+export function localCall<Name extends keyof LocalApi>(name: Name): LocalApi[Name] {
+  return ((...values: Parameters<LocalApi[Name]>) => callLocal(name, values)) as LocalApi[Name];
+}
