@@ -1,0 +1,40 @@
+import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { HomeScreen } from '../features/home/HomeScreen';
+import { ScreenFrame } from '../shell/ScreenFrame';
+import { strings } from '../shell/strings';
+import { useTheme, type Theme } from '../ui/theme';
+import { headerOptions } from './header';
+import { linking, navigationRef, type Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+function navigationTheme({ scheme, colors }: Theme): NavigationTheme {
+  const { accent, listGround, text, hairline } = colors;
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { primary: accent, notification: accent, background: listGround, card: listGround, text, border: hairline },
+  };
+}
+
+export function Navigator({ onReady }: { onReady?: () => void }): ReactNode {
+  const theme = useTheme();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={useMemo(() => navigationTheme(theme), [theme])}
+      linking={linking}
+      documentTitle={{ formatter: (options) => strings.windowTitle(options?.title) }}
+      onReady={onReady}
+    >
+      <Stack.Navigator
+        screenOptions={{ ...headerOptions, title: '' }}
+        screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+      >
+        <Stack.Screen name="Home" component={HomeScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,27 @@
+import { useEffect, type ReactNode } from 'react';
+import { Navigator } from '../navigation/Navigator';
+import { usePlatform } from '../platform/PlatformContext';
+import { selectAccess } from '../state/accessSlice';
+import { acceptEntitlement, verifyEntitlement } from '../state/entitlementSlice';
+import { useAppDispatch, useAppSelector } from '../state/hooks';
+import { refreshLibrary } from '../state/library';
+
+/** The screens, and what keeps them up to date with the device. */
+export function Main(): ReactNode {
+  const platform = usePlatform();
+  const dispatch = useAppDispatch();
+  const access = useAppSelector(selectAccess);
+
+  // Wider or narrower access is another library.
+  useEffect(() => {
+    dispatch(refreshLibrary());
+    return platform.onLibraryChange(() => dispatch(refreshLibrary()));
+  }, [platform, dispatch, access]);
+
+  useEffect(() => {
+    void dispatch(verifyEntitlement());
+    return platform.store?.onEntitlement((entitlement) => dispatch(acceptEntitlement(entitlement)));
+  }, [platform, dispatch]);
+
+  return <Navigator />;
+}

@@ -1,0 +1,125 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+import { space } from './theme';
+import { Toggle } from './Toggle';
+import { Touchable } from './Touchable';
+
+interface Words {
+  label: string;
+  /** A second line. */
+  detail?: string;
+  /** Shown at the end of the row. */
+  value?: string;
+  icon?: Glyph;
+  tone?: 'text' | 'accent' | 'danger';
+}
+
+function spoken({ label, detail, value }: Words): string {
+  return [label, value, detail].filter(Boolean).join(', ');
+}
+
+function RowWords({ label, detail, value, icon, tone = 'text' }: Words): ReactNode {
+  return (
+    <>
+      {icon && <Icon icon={icon} color={tone === 'danger' ? 'danger' : 'accent'} />}
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text color={tone}>{label}</Text>
+          {value !== undefined && <Text color="secondary">{value}</Text>}
+        </View>
+        {detail !== undefined && (
+          <Text variant="detail" color="secondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+interface RowProps extends Words {
+  onPress?: () => void;
+  /** For a row that leads to another screen. */
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+}
+
+export function Row({ onPress, hasChevron, isDisabled, ...words }: RowProps): ReactNode {
+  if (!onPress) {
+    return (
+      <View accessible style={styles.row}>
+        <RowWords {...words} />
+      </View>
+    );
+  }
+  return (
+    <Touchable label={spoken(words)} onPress={onPress} disabled={isDisabled} style={styles.row}>
+      <RowWords {...words} />
+      {hasChevron && <Icon icon={ChevronRight} size={18} color="secondary" />}
+    </Touchable>
+  );
+}
+
+interface ChoiceRowProps extends Words {
+  isChosen: boolean;
+  onPress: () => void;
+  isDisabled?: boolean;
+}
+
+export function ChoiceRow({ isChosen, onPress, isDisabled, ...words }: ChoiceRowProps): ReactNode {
+  return (
+    <Touchable
+      role="radio"
+      label={spoken(words)}
+      aria-checked={isChosen}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={styles.row}
+    >
+      <RowWords {...words} />
+      <View style={styles.tick}>{isChosen && <Icon icon={Check} color="accent" />}</View>
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends Words {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+/** The whole row is the switch. */
+export function SwitchRow({ isOn, onChange, ...words }: SwitchRowProps): ReactNode {
+  return (
+    <Touchable
+      role="switch"
+      label={spoken(words)}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
+      <RowWords {...words} />
+      <View aria-hidden style={styles.untouchable}>
+        <Toggle isOn={isOn} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
+  words: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+  tick: { width: 22 },
+  untouchable: { pointerEvents: 'none' },
+});
