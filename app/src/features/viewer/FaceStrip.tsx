@@ -1,0 +1,84 @@
+import { EYES_CLOSED_BELOW } from '@photo-cleaner/core/cleanup/flaws';
+import type { Box } from '@photo-cleaner/core/model/analysis';
+import type { PhotoRef } from '@photo-cleaner/core/model/photo';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { PixelRatio, ScrollView, View } from 'react-native';
+import { usePlatform } from '../../platform/PlatformContext';
+import { Badge } from '../../ui/Badge';
+import { radius, space, themedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { strings } from './strings';
+import type { StageControl, StagedFrame } from './useStage';
+import { RENDERINGS } from './ZoomablePhoto';
+import { zoomOnto } from './zoomGeometry';
+
+const SIDE = 64;
+const FACE_SHARE_OF_SIDE = 0.8;
+
+function CloseUp({ photo, box }: { photo: PhotoRef; box: Box }): ReactNode {
+  const styles = useStyles();
+  const { PhotoImage } = usePlatform();
+  const scale = (SIDE * FACE_SHARE_OF_SIDE) / Math.max(box.width * photo.width, box.height * photo.height);
+  const [width, height] = [photo.width * scale, photo.height * scale];
+  const left = SIDE / 2 - (box.x + box.width / 2) * width;
+  const top = SIDE / 2 - (box.y + box.height / 2) * height;
+  return (
+    <View style={styles.closeUp}>
+      <PhotoImage
+        assetId={photo.assetId}
+        version={photo.modifiedAt}
+        pixels={Math.min(RENDERINGS.detailed, PixelRatio.getPixelSizeForLayoutSize(Math.max(width, height)))}
+        fit="contain"
+        style={{ position: 'absolute', left, top, width, height }}
+      />
+    </View>
+  );
+}
+
+function FacesOfFrame({ frame, stage }: { frame: StagedFrame; stage: StageControl }): ReactNode {
+  const styles = useStyles();
+  if (frame.details.status !== 'done' || frame.details.value.faces.length === 0) return null;
+  const { photo, faces } = frame.details.value;
+  const name = stage.staged.length > 1 ? strings.frame(frame.index) : null;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.faces}>
+      {faces.map(({ box, eyesOpen }, index) => {
+        const areClosed = (eyesOpen ?? 1) < EYES_CLOSED_BELOW[stage.shown.strictness ?? 'balanced'];
+        return (
+          <Touchable
+            key={index}
+            label={[areClosed && strings.eyesClosed, strings.face(index), name].filter(Boolean).join(', ')}
+            accessibilityHint={strings.zoomToFace}
+            onPress={() => stage.zoom.glideTo(zoomOnto(box))}
+            style={styles.face}
+          >
+            <CloseUp photo={photo} box={box} />
+            {areClosed && <Badge icon={EyeOff} label={strings.eyesClosed} tone="quiet" style={styles.mark} />}
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+/** Close-ups of a frame's faces. It takes the same room under both frames, so that they stay equal in size. */
+export function FaceStrip(props: { frame: StagedFrame; stage: StageControl }): ReactNode {
+  const styles = useStyles();
+  const hasFaces = props.stage.staged.some(
+    ({ details }) => details.status === 'done' && details.value.faces.length > 0,
+  );
+  return hasFaces ? (
+    <View style={styles.strip}>
+      <FacesOfFrame {...props} />
+    </View>
+  ) : null;
+}
+
+const useStyles = themedStyles((colors) => ({
+  strip: { height: SIDE, marginBottom: space.xs },
+  faces: { flexGrow: 1, justifyContent: 'center', gap: space.xs, paddingHorizontal: space.sm },
+  face: { flexDirection: 'row', borderRadius: radius.small, backgroundColor: colors.fill, overflow: 'hidden' },
+  closeUp: { width: SIDE, height: SIDE, overflow: 'hidden', zIndex: -1 },
+  mark: { alignSelf: 'center' },
+}));

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../ui/theme';
+import { ToolButton } from './ToolButton';
+import type { ViewerAction } from './types';
+
+export function Tools({ actions }: { actions: readonly ViewerAction[] }): ReactNode {
+  return (
+    <View style={styles.tools}>
+      {actions.map((action) => (
+        <ToolButton key={action.label} {...action} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingVertical: space.sm,
+  },
+});

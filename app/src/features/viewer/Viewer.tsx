@@ -1,0 +1,126 @@
+import type { AssetId } from '@photo-cleaner/core/model/photo';
+import { dayText, localDay } from '@photo-cleaner/core/model/time';
+import { StatusBar } from 'expo-status-bar';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../ui/announce';
+import { IconButton } from '../../ui/Button';
+import { ShortcutsSheet } from '../../ui/keyboard/ShortcutsSheet';
+import { useShortcuts, type Shortcut } from '../../ui/keyboard/useShortcuts';
+import { Overlay } from '../../ui/Overlay';
+import { strings as common } from '../../ui/strings';
+import { Text } from '../../ui/Text';
+import { space, themedStyles, ThemeProvider } from '../../ui/theme';
+import { useIsWide } from '../../ui/useLayout';
+import { Stage } from './Stage';
+import { stageShortcuts } from './stageShortcuts';
+import { strings } from './strings';
+import { Tools } from './Tools';
+import type { Shown } from './types';
+import { useStage } from './useStage';
+
+interface ViewerProps {
+  /** What Next and Previous walk through. One photo of each set is enough. */
+  ids: readonly AssetId[];
+  shown: Shown;
+  onShow: (id: AssetId) => void;
+  onClose: () => void;
+}
+
+function positionIn(ids: readonly AssetId[], { assetId, frames }: Shown): number {
+  if (ids.includes(assetId)) return ids.indexOf(assetId);
+  const set = new Set(frames.map((frame) => frame.assetId));
+  return Math.max(
+    0,
+    ids.findIndex((id) => set.has(id)),
+  );
+}
+
+function Darkroom({ ids, shown, onShow, onClose }: ViewerProps): ReactNode {
+  const styles = useStyles();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const stage = useStage(shown, onShow);
+  const [isListingKeys, setIsListingKeys] = useState(false);
+
+  const index = positionIn(ids, shown);
+  const position = strings.position(index, ids.length);
+  const step = (by: number): void => onShow(ids[index + by] ?? shown.assetId);
+  useAnnouncement(position);
+
+  const shortcuts: Shortcut[] = [
+    { keys: ['ArrowLeft'], label: strings.previous, run: () => step(-1) },
+    { keys: ['ArrowRight'], label: strings.next, run: () => step(1) },
+    ...stageShortcuts(stage),
+    { keys: ['Shift+?'], label: common.shortcuts, run: () => setIsListingKeys(true) },
+  ];
+  useShortcuts(shortcuts);
+
+  const details = stage.staged.find((frame) => frame.assetId === shown.assetId)?.details;
+  const photo = details?.status === 'done' ? details.value.photo : null;
+  return (
+    <View style={[styles.room, { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}>
+      <StatusBar style="light" />
+      <View style={styles.bar}>
+        <IconButton icon={X} label={common.close} onPress={onClose} />
+        <View style={styles.title}>
+          <Text role="status" variant="headline">
+            {position}
+          </Text>
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {photo ? `${dayText(localDay(photo))} · ${photo.fileName}` : '\u00A0'}
+          </Text>
+        </View>
+        <IconButton icon={ZoomOut} label={strings.zoomOut} onPress={stage.zoom.zoomOut} />
+        <IconButton icon={ZoomIn} label={strings.zoomIn} onPress={stage.zoom.zoomIn} />
+        {isWide && <IconButton icon={Keyboard} label={common.shortcuts} onPress={() => setIsListingKeys(true)} />}
+      </View>
+      <Stage stage={stage} onSwipe={(swipe) => (swipe === 'down' ? onClose() : step(swipe === 'next' ? 1 : -1))} />
+      <View style={styles.bar}>
+        <IconButton icon={ChevronLeft} label={strings.previous} isDisabled={index === 0} onPress={() => step(-1)} />
+        <Tools actions={stage.actions} />
+        <IconButton
+          icon={ChevronRight}
+          label={strings.next}
+          isDisabled={index >= ids.length - 1}
+          onPress={() => step(1)}
+        />
+      </View>
+      <ShortcutsSheet
+        shortcuts={[...shortcuts, { keys: ['Escape'], label: common.close }]}
+        isOpen={isListingKeys}
+        onClose={() => setIsListingKeys(false)}
+      />
+    </View>
+  );
+}
+
+/** Covers the screen for as long as it is rendered. It is dark in either appearance, as photos are judged best so. */
+export function Viewer(props: ViewerProps): ReactNode {
+  return (
+    <ThemeProvider scheme="dark">
+      <Overlay title={strings.viewer} isOpen onClose={props.onClose}>
+        <Darkroom {...props} />
+      </Overlay>
+    </ThemeProvider>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  room: { flex: 1, backgroundColor: colors.photoGround },
+  bar: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.xs,
+  },
+  title: { flex: 1, paddingHorizontal: space.xs },
+}));

@@ -1,0 +1,35 @@
+import { countText } from '@photo-cleaner/core/model/amounts';
+
+export const strings = {
+  viewer: 'Photo viewer',
+  preview: 'Preview',
+  position: (index: number, count: number) =>
+    `${(index + 1).toLocaleString('en-US')} of ${count.toLocaleString('en-US')}`,
+  frames: 'Frames of the set',
+  frame: (index: number) => `Frame ${index + 1}`,
+  previous: 'Previous photo',
+  next: 'Next photo',
+  previousFrame: 'Previous frame of the set',
+  nextFrame: 'Next frame of the set',
+  compare: 'Compare',
+  single: 'Show one',
+  compareShortcut: 'Compare two frames, or show one',
+  keeper: 'Keeper',
+  makeKeeper: 'Make keeper',
+  fullScreen: 'Full screen',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  zoomToFit: 'Show the whole photo',
+  pan: { Left: 'Look left', Right: 'Look right', Up: 'Look up', Down: 'Look down' },
+  face: (index: number) => `Face ${index + 1}`,
+  eyesClosed: 'Eyes closed',
+  zoomToFace: 'Zooms to this face',
+  gone: 'This photo is no longer in your library.',
+  unjudged: {
+    title: 'Not judged',
+    skipped: (count: number) => `${countText(count, 'photo')} skipped`,
+    cloudOnly: (count: number) => `${countText(count, 'photo')} only in the cloud`,
+    cloudCause: 'Only a small preview is on this device, too small to judge for sharpness or eyes.',
+    unnamed: 'Photo in the cloud',
+  },
+} as const;
