@@ -23,6 +23,9 @@ export interface RenderTask {
   longerSide: number;
 }
 
+/** The pool's first task, so that a worker that cannot load is not taken for a bad photo. */
+export function ready(): void {}
+
 export async function analyze({ file, look, cancelled }: AnalyzeTask): Promise<PhotoScores | Unanalysable> {
   try {
     if (Atomics.load(cancelled, 0)) throw new Cancelled();

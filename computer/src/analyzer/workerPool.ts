@@ -51,7 +51,7 @@ export function createWorkerPool(filename: string): WorkerPool {
     const { Piscina } = await import('piscina');
     const threads = new Piscina({
       filename,
-      name: 'analyze',
+      name: 'ready',
       // Piscina replaces a crashed thread only up to the minimum.
       minThreads: THREADS,
       maxThreads: THREADS,
@@ -60,18 +60,21 @@ export function createWorkerPool(filename: string): WorkerPool {
       recordTiming: false,
     });
     const started: Started = { threads };
-    threads.on('error', (error) => {
+    const fail = (error: unknown): void => {
       if (started.failure) return;
       started.failure = new PoolFailure(`The analyser could not run (${messageOf(error)}).`);
       starting = undefined;
       void threads.destroy();
-    });
+    };
+    threads.on('error', fail);
+    await threads.run(null).catch(fail);
     return started;
   }
 
   return {
     async run(name, task) {
       const started = await (starting ??= start());
+      if (started.failure) throw started.failure;
       return started.threads.run(task, { name }).catch((error: unknown) => Promise.reject(started.failure ?? error));
     },
     async close() {

@@ -1,3 +1,4 @@
+import { groupBy } from '@photo-cleaner/core/work/collections';
 import { pixelsIn, type Size } from '../size';
 
 export interface EmbeddedJpeg extends Size {
@@ -11,6 +12,7 @@ const TABLES_AND_COMMENT = [0xc4, 0xdb, 0xdd, 0xfe];
 const COLOUR_FRAME = { length: 17, bits: 8, channels: 3 };
 const MOST_SEGMENTS = 64;
 const MOST_TRIES = 10_000;
+const FEWEST_TILES = 4;
 
 function frameOf(bytes: Buffer, start: number): Size | null {
   let at = start + 2;
@@ -40,5 +42,7 @@ export function embeddedJpegsIn(bytes: Buffer): EmbeddedJpeg[] {
     if (frame && pixelsIn(frame) > 0) found.push({ start, ...frame });
     start = bytes.indexOf(START_OF_IMAGE, start + 2);
   }
-  return found;
+  // A lossy DNG stores the sensor's data as many ordinary JPEGs of one size, each a tile of the picture.
+  const bySize = groupBy(found, ({ width, height }) => `${width} ${height}`);
+  return [...bySize.values()].filter((alike) => alike.length < FEWEST_TILES).flat();
 }

@@ -1,5 +1,6 @@
 import { copied, favorite, outing, resaved, type SampleAlbum, taken } from '../outing';
 import { deerPark, koiPond } from '../scenes/animals';
+import { paperParasols, rockGarden } from '../scenes/gardens';
 import { insideOfAPocket } from '../scenes/mishaps';
 import { japaneseSupper } from '../scenes/stillLifes';
 import { bambooGrove, lanternLane, toriiPath } from '../scenes/streets';
@@ -19,7 +20,15 @@ export const KYOTO: SampleAlbum = {
       '2024-11-18T15:10',
       GION,
       ['golden', 'sunset', 'dusk'],
-      [favorite(pagoda), koiPond, taken(gardenBridge, 'sharp', 'soft', 'soft'), pagoda, lanternLane, japaneseSupper],
+      [
+        favorite(pagoda),
+        paperParasols,
+        koiPond,
+        taken(gardenBridge, 'sharp', 'soft', 'soft'),
+        pagoda,
+        lanternLane,
+        japaneseSupper,
+      ],
     ),
     outing(
       '2024-11-19T09:20',
@@ -29,6 +38,7 @@ export const KYOTO: SampleAlbum = {
         taken(goldenPavilion, 'soft', 'soft', 'sharp', 'shaken'),
         gardenBridge,
         copied(koiPond),
+        rockGarden,
         pagoda,
         goldenPavilion,
         japaneseSupper,
@@ -50,7 +60,7 @@ export const KYOTO: SampleAlbum = {
       '2024-11-20T15:30',
       KINKAKUJI,
       ['afternoon', 'golden', 'ember'],
-      [bambooGrove, gardenBridge, goldenPavilion, lakeGate],
+      [bambooGrove, rockGarden, gardenBridge, goldenPavilion, lakeGate],
     ),
     outing(
       '2024-11-21T09:45',
@@ -58,13 +68,18 @@ export const KYOTO: SampleAlbum = {
       ['mist', 'morning', 'afternoon'],
       [deerPark, lakeGate, taken(deerPark, 'shaken', 'sharp', 'soft'), insideOfAPocket, pagoda, japaneseSupper],
     ),
-    outing('2024-11-21T15:20', NARA_PARK, ['golden', 'ember'], [copied(deerPark), gardenBridge, pagoda, deerPark]),
+    outing(
+      '2024-11-21T15:20',
+      NARA_PARK,
+      ['golden', 'ember'],
+      [copied(deerPark), gardenBridge, pagoda, toriiPath, deerPark],
+    ),
     outing(
       '2024-11-22T08:00',
       FUSHIMI,
       ['morning', 'noon'],
-      [taken(toriiPath, 'soft', 'sharp', 'soft'), bambooGrove, toriiPath, lakeGate, toriiPath],
+      [taken(toriiPath, 'soft', 'sharp', 'soft'), bambooGrove, toriiPath, lakeGate, rockGarden],
     ),
-    outing('2024-11-22T16:25', GION, ['sunset', 'night'], [lanternLane, japaneseSupper, pagoda]),
+    outing('2024-11-22T16:25', GION, ['sunset', 'night'], [paperParasols, lanternLane, japaneseSupper, pagoda]),
   ],
 };

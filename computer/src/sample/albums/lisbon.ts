@@ -1,5 +1,5 @@
 import { burst, copied, favorite, outing, resaved, type SampleAlbum, taken } from '../outing';
-import { beachFromAbove, harbour, lighthouse, regatta, suspensionBridge } from '../scenes/coasts';
+import { beachFromAbove, harbour, lighthouse, regatta, riverTower, suspensionBridge } from '../scenes/coasts';
 import { meadow } from '../scenes/country';
 import { insideOfAPocket } from '../scenes/mishaps';
 import { citrus, custardTarts, grilledSardines, windowsill } from '../scenes/stillLifes';
@@ -48,6 +48,7 @@ export const LISBON: SampleAlbum = {
       ['morning', 'noon', 'afternoon'],
       [
         suspensionBridge,
+        riverTower,
         taken(custardTarts, 'soft', 'sharp'),
         harbour,
         insideOfAPocket,
@@ -94,5 +95,6 @@ export const LISBON: SampleAlbum = {
       [beachFromAbove, harbour, regatta, favorite(lighthouse), lighthouse],
     ),
     outing('2024-05-15T06:50', CHIADO, ['dawn', 'morning'], [rooftops, suspensionBridge, tramStreet, custardTarts]),
+    outing('2024-05-15T20:10', BELEM, ['sunset', 'dusk'], [riverTower, windowsill, regatta, riverTower]),
   ],
 };

@@ -45,7 +45,7 @@ export function sky(c: Canvas, horizon: number): Point {
       sun,
       0.85,
     );
-  const radius = hasLamps ? c.between(30, 52) : c.between(44, 96);
+  const radius = c.between(30, hasLamps ? 52 : 90);
   c.glow(x, y, radius * 3.6, sun, 0.7);
   c.fill(oval(x, y, radius), sun);
   const cloud = !hasLamps && c.chance(0.55) ? heapedCloud : streakedCloud;

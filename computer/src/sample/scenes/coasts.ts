@@ -1,4 +1,4 @@
-import { house, PLASTERS } from '../art/buildings';
+import { domedTower, house, keep, PLASTERS } from '../art/buildings';
 import { BOTTOM, type Canvas } from '../art/canvas';
 import { below, birds, hills, rock, rolling, sky, trace, water } from '../art/landscape';
 import { LAMPLIGHT, mix } from '../art/light';
@@ -207,4 +207,18 @@ export function harbour(c: Canvas): void {
     [0.3, 1],
   ] as const)
     sailboat(c, c.around(at * c.half, 60) + c.moment * 3, quay + scale * 240, scale);
+}
+
+export function riverTower(c: Canvas): void {
+  const [shore, colour] = [c.between(700, 750), '#f6e7c8'];
+  const sun = sky(c, shore);
+  hills(c, shore - 70, shore - 15);
+  c.at({ x: c.half * c.between(0.15, 0.3), y: shore, scale: c.between(1, 1.2) }, () => {
+    keep(c, { x: 20, y: -300, width: 130, height: 130, colour });
+    keep(c, { x: 20, y: -60, width: 180, height: 290, colour });
+    for (const x of [-72, 112]) domedTower(c, { x, y: -300, width: 36, height: 84, colour }, colour);
+    keep(c, { x: -70, y: 0, width: 420, height: 100, colour: '#e6cfa4' });
+    for (const x of [-280, -150, 140]) domedTower(c, { x, y: -60, width: 40, height: 88, colour }, colour);
+  });
+  water(c, shore, 0.4, sun);
 }
