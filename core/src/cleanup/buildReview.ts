@@ -25,7 +25,7 @@ function reviewSetOf(set: LookAlikeSet, rules: CleanupRules): ReviewSet | null {
   const losesAShot = set.shots.some((shot) => proposals.has(shot.original));
   const section =
     set.kind !== 'single' && losesAShot && rules.categories.includes(set.kind) ? set.kind : first!.category;
-  return { id: items[0]!.assetId, section, items };
+  return { id: items[0]!.assetId, section, isAlone: items.length === 1, items };
 }
 
 /** By section; within one, close calls first, then the newest. */
@@ -52,7 +52,7 @@ export function* buildReview(
 
   const mayOffer = (photo: PhotoRef): boolean => !shown.has(photo.assetId) && !isProtected(photo, rules.wantedIds);
   const offer = (photo: PhotoRef, section: Section): void => {
-    sets.push({ id: photo.assetId, section, items: [itemOf(photo, null)] });
+    sets.push({ id: photo.assetId, section, isAlone: true, items: [itemOf(photo, null)] });
   };
   const cloudOnlyIds: AssetId[] = [];
   yield* each(survey.photos, ({ photo, analysis }) => {

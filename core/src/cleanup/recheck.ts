@@ -1,9 +1,10 @@
 import type { AssetId, PhotoRef } from '../model/photo';
-import type { ReviewItem, ReviewSet } from '../model/review';
+import type { ReviewItem } from '../model/review';
 import type { OpenSweep, Removal } from '../model/sweep';
 import type { Ports } from '../ports';
 import { markedIds } from './decisions';
 import { idsInSelections } from './keeps';
+import { setsLeft } from './reviewSummary';
 
 export type SpareCause = 'gone' | 'favorite' | 'changed' | 'selected' | 'keeperLost';
 
@@ -22,9 +23,10 @@ function stillStands(keeper: ReviewItem, photo: PhotoRef | undefined): boolean {
   return photo !== undefined && photo.modifiedAt === keeper.modifiedAt && photo.byteSize >= keeper.byteSize;
 }
 
-/** For each marked photo of the set, the photos that the user counts on having in its place. */
-function keepersIn(set: ReviewSet, isKept: (item: ReviewItem) => boolean): (item: ReviewItem) => ReviewItem[] {
-  const kept = set.items.filter(isKept);
+/** For each marked photo of a set, the photos that the user counts on having in its place. */
+function keepersAmong(unmarked: ReviewItem[], sparedIds: ReadonlySet<AssetId>): (item: ReviewItem) => ReviewItem[] {
+  const chosen = unmarked.filter(({ assetId }) => !sparedIds.has(assetId));
+  const kept = chosen.length > 0 ? chosen : unmarked;
   const keptById = new Map(kept.map((item) => [item.assetId, [item]]));
   return ({ proposal }) => (proposal?.keeperId ? keptById.get(proposal.keeperId) : undefined) ?? kept;
 }
@@ -35,8 +37,8 @@ export async function recheck(
   ports: Pick<Ports, 'library' | 'storage'>,
 ): Promise<Recheck> {
   const marked = markedIds(sweep);
-  const chosenToGo = markedIds({ ...sweep, sparedIds: [], deleted: [] });
-  const sets = review.sets.filter((set) => set.items.some((item) => marked.has(item.assetId)));
+  const sparedIds = new Set(sweep.sparedIds);
+  const sets = setsLeft(review, sweep.deleted).filter((set) => set.items.some((item) => marked.has(item.assetId)));
   const selected = new Set(await idsInSelections(ports.storage));
   const photos = await ports.library.read(sets.flatMap((set) => set.items.map((item) => item.assetId)));
   const current = new Map(photos.map((photo) => [photo.assetId, photo]));
@@ -50,7 +52,10 @@ export async function recheck(
 
   const result: Recheck = { removals: [], spared: [] };
   for (const set of sets) {
-    const keepersOf = keepersIn(set, (item) => !chosenToGo.has(item.assetId));
+    const keepersOf = keepersAmong(
+      set.items.filter(({ assetId }) => !marked.has(assetId)),
+      sparedIds,
+    );
     for (const item of set.items.filter(({ assetId }) => marked.has(assetId))) {
       const { assetId } = item;
       const photo = current.get(assetId);

@@ -1,6 +1,7 @@
 import type { Section } from '../model/options';
 import type { AssetId } from '../model/photo';
-import type { ReviewSet } from '../model/review';
+import type { Review, ReviewSet } from '../model/review';
+import type { Removal } from '../model/sweep';
 
 export const CERTAINTIES = ['closeCall', 'clear', 'sure'] as const;
 export type Certainty = (typeof CERTAINTIES)[number];
@@ -12,8 +13,17 @@ export function certaintyOf({ items }: ReviewSet): Certainty {
   return reasons.length > 0 && reasons.every((reason) => reason === 'identical') ? 'sure' : 'clear';
 }
 
-export function losesEveryPhoto({ items }: ReviewSet, marked: ReadonlySet<AssetId>): boolean {
-  return items.length > 1 && items.every((item) => marked.has(item.assetId));
+/** The sets to show and count: without what a deletion that failed halfway has already taken. */
+export function setsLeft({ sets }: Review, deleted: readonly Removal[]): ReviewSet[] {
+  if (deleted.length === 0) return sets;
+  const gone = new Set(deleted.map(({ assetId }) => assetId));
+  return sets
+    .map((set) => ({ ...set, items: set.items.filter(({ assetId }) => !gone.has(assetId)) }))
+    .filter(({ items }) => items.length > 0);
+}
+
+export function losesEveryPhoto({ isAlone, items }: ReviewSet, marked: ReadonlySet<AssetId>): boolean {
+  return !isAlone && items.every((item) => marked.has(item.assetId));
 }
 
 export interface Amount {

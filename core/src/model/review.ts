@@ -45,7 +45,9 @@ const reviewSetSchema = z.object({
   /** The id of its first item. */
   id: z.string(),
   section: z.enum(SECTIONS),
-  /** Look-alikes, best first, or one photo that is judged alone. A photo is in one set of a review at most. */
+  /** One photo that has no look-alike. */
+  isAlone: z.boolean(),
+  /** Best first. A photo is in one set of a review at most. */
   items: z.array(reviewItemSchema),
 });
 export type ReviewSet = z.infer<typeof reviewSetSchema>;
