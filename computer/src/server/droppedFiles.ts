@@ -32,10 +32,6 @@ export interface LibraryWithDrops extends FolderLibrary {
   discardDropsExcept(ids: ReadonlySet<AssetId>): Promise<void>;
 }
 
-const isDropped = (id: AssetId): boolean => id.startsWith(PREFIX);
-const ownOf = (ids: readonly AssetId[]): AssetId[] => ids.filter((id) => !isDropped(id));
-const droppedOf = (ids: readonly AssetId[]): AssetId[] => ids.filter(isDropped).map((id) => id.slice(PREFIX.length));
-
 async function copyInto(folder: string, file: string): Promise<void> {
   const { name, ext } = parse(file);
   let copy = join(folder, name + ext);
@@ -44,6 +40,9 @@ async function copyInto(folder: string, file: string): Promise<void> {
 }
 
 export function withDroppedFiles(own: Rooted, drops: Rooted): LibraryWithDrops {
+  const isDropped = (id: AssetId): boolean => id.startsWith(PREFIX) && existsSync(drops.root);
+  const ownOf = (ids: readonly AssetId[]): AssetId[] => ids.filter((id) => !isDropped(id));
+  const droppedOf = (ids: readonly AssetId[]): AssetId[] => ids.filter(isDropped).map((id) => id.slice(PREFIX.length));
   const discard = (id: AssetId): Promise<void> => rm(join(drops.root, dirname(id)), { recursive: true, force: true });
 
   async function readDropped(ids: readonly AssetId[]): Promise<PhotoRef[]> {
