@@ -2,6 +2,11 @@ import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { HomeScreen } from '../features/home/HomeScreen';
+import { SelectionScreen } from '../features/selection/SelectionScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { SourceScreen } from '../features/source/SourceScreen';
+import { UpgradeScreen } from '../features/upgrade/UpgradeScreen';
+import { usePlatform } from '../platform/PlatformContext';
 import { ScreenFrame } from '../shell/ScreenFrame';
 import { strings } from '../shell/strings';
 import { useTheme, type Theme } from '../ui/theme';
@@ -19,8 +24,9 @@ function navigationTheme({ scheme, colors }: Theme): NavigationTheme {
   };
 }
 
-export function Navigator({ onReady }: { onReady?: () => void }): ReactNode {
+export function Navigator({ onReady }: { onReady: () => void }): ReactNode {
   const theme = useTheme();
+  const { store } = usePlatform();
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -34,6 +40,10 @@ export function Navigator({ onReady }: { onReady?: () => void }): ReactNode {
         screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Selection" component={SelectionScreen} options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="Source" component={SourceScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        {store && <Stack.Screen name="Upgrade" component={UpgradeScreen} options={{ presentation: 'modal' }} />}
       </Stack.Navigator>
     </NavigationContainer>
   );

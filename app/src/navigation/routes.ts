@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 export type Routes = {
   Home: undefined;
   Source: undefined;
-  Selection: { selectionId: string };
+  Selection: { selectionId: string; show?: string };
   CleanupSetup: undefined;
   Review: undefined;
   Confirmation: undefined;

@@ -4,6 +4,7 @@ import { useCallback, useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { PermissionGate } from '../features/permission/PermissionGate';
 import { PlatformContext } from '../platform/PlatformContext';
 import type { Platform } from '../platform/types';
 import { startUp } from '../state/startUp';
@@ -48,7 +49,9 @@ function Start({ createPlatform }: AppProps): ReactNode {
   return (
     <PlatformContext value={start.value.platform}>
       <Provider store={start.value.store}>
-        <Main />
+        <PermissionGate>
+          <Main />
+        </PermissionGate>
       </Provider>
     </PlatformContext>
   );

@@ -1,4 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ShareEntry } from '../features/share/ShareEntry';
 import { Navigator } from '../navigation/Navigator';
 import { usePlatform } from '../platform/PlatformContext';
 import { selectAccess } from '../state/accessSlice';
@@ -11,6 +12,7 @@ export function Main(): ReactNode {
   const platform = usePlatform();
   const dispatch = useAppDispatch();
   const access = useAppSelector(selectAccess);
+  const [canNavigate, setCanNavigate] = useState(false);
 
   // Wider or narrower access is another library.
   useEffect(() => {
@@ -23,5 +25,10 @@ export function Main(): ReactNode {
     return platform.store?.onEntitlement((entitlement) => dispatch(acceptEntitlement(entitlement)));
   }, [platform, dispatch]);
 
-  return <Navigator />;
+  return (
+    <>
+      <Navigator onReady={() => setCanNavigate(true)} />
+      {canNavigate && <ShareEntry />}
+    </>
+  );
 }

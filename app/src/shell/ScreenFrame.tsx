@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { noticeDismissed } from '../state/noticesSlice';
 import { flushSaves } from '../state/saving';
 import { Banner } from '../ui/Banner';
-import { sizes, space } from '../ui/theme';
+import { centredColumn, space } from '../ui/theme';
 import { CrashBoundary } from './CrashBoundary';
 import { strings } from './strings';
 
@@ -41,12 +41,5 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notices: {
-    width: '100%',
-    maxWidth: sizes.column,
-    alignSelf: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-  },
+  notices: { ...centredColumn, gap: space.sm, paddingVertical: space.sm },
 });

@@ -43,8 +43,15 @@ const dark: Colors = {
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { small: 8, card: 14, sheet: 24, capsule: 999 } as const;
-export const sizes = { touch: 44, gridGap: 2, column: 640, wide: 768 } as const;
+export const sizes = { touch: 44, gridGap: 2, column: 640, wideColumn: 960, wide: 768 } as const;
 export const motion = { short: 200 } as const;
+
+export const centredColumn = {
+  width: '100%',
+  maxWidth: sizes.column,
+  alignSelf: 'center',
+  paddingHorizontal: space.lg,
+} as const;
 
 export interface Theme {
   scheme: 'light' | 'dark';

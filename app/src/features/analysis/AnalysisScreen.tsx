@@ -9,10 +9,11 @@ import { Button } from '../../ui/Button';
 import { Group } from '../../ui/Group';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';
-import { ErrorState, LoadingState } from '../../ui/States';
+import { ErrorState } from '../../ui/States';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Findings } from './Findings';
+import { ReadingLibrary } from './ReadingLibrary';
 import { strings } from './strings';
 import type { Analysis } from './useAnalysis';
 
@@ -44,7 +45,7 @@ export function AnalysisScreen({ title, analysis, onCancel }: AnalysisScreenProp
   if (!progress || !headline) {
     return (
       <Screen title={title}>
-        <LoadingState label={strings.preparing} detail={listing ? strings.count(listing) : undefined} />
+        <ReadingLibrary progress={listing} />
       </Screen>
     );
   }

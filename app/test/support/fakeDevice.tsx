@@ -1,4 +1,3 @@
-import { jest } from '@jest/globals';
 import type { Album, AssetId, PhotoRef } from '@photo-cleaner/core/model/photo';
 import { View } from 'react-native';
 import { localStore } from '../../../dev/localStore';
@@ -23,7 +22,8 @@ function PhotoImage({ assetId, style }: PhotoImageProps) {
   return <View testID={`image:${assetId}`} style={style} />;
 }
 
-export function fakePlatform({
+/** A whole platform in memory, with handles to play the system. */
+export function fakeDevice({
   photos = [],
   albums,
   contents,
@@ -48,11 +48,11 @@ export function fakePlatform({
     access: {
       current: async () => permission.granted,
       request: async () => (permission.granted = permission.answer),
-      manageSelection: jest.fn(async () => {}),
-      openSettings: jest.fn(async () => {}),
+      manageSelection: async () => {},
+      openSettings: async () => {},
     },
     PhotoImage,
-    share: jest.fn<Platform['share']>(async () => 'shared'),
+    share: async () => 'shared' as const,
     onSharedPhotos(listener) {
       shareListener = listener;
       waitingShares.splice(0).forEach((shared) => listener(shared));
@@ -76,5 +76,3 @@ export function fakePlatform({
     },
   };
 }
-
-export type FakePlatform = ReturnType<typeof fakePlatform>;
