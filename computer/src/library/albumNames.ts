@@ -36,10 +36,12 @@ function namesOf({ main, media, sidecars }: Item, count: number): [string, ReadF
 export function copyNamesOf(items: readonly Item[]): Map<string, ReadFile> {
   const copies = new Map<string, ReadFile>();
   const takenFamilies = new Set<string>();
+  const lastCounts = new Map<string, number>();
   const isFree = ([name]: [string, ReadFile]): boolean => !takenFamilies.has(familyNameOf(name));
   for (const item of items) {
-    let count = 1;
+    let count = lastCounts.get(item.main.name) ?? 1;
     while (!namesOf(item, count).every(isFree)) count++;
+    lastCounts.set(item.main.name, count);
     for (const [name, file] of namesOf(item, count)) {
       copies.set(name, file);
       takenFamilies.add(familyNameOf(name));

@@ -1,7 +1,7 @@
 import { addTo, groupBy } from '@photo-cleaner/core/work/collections';
 import type { NamedFile } from './diskFile';
-import { familyNameOf, folded, isSidecarKind } from './fileNames';
-import { sidecarNamesOf } from './sidecarNames';
+import { familyNameOf, isSidecarKind } from './fileNames';
+import { plainSidecarName, sidecarNamesOf } from './sidecarNames';
 
 export interface SidecarClaim {
   file: NamedFile;
@@ -19,7 +19,7 @@ export function familiesOf(files: readonly NamedFile[]): Family[] {
   const media: NamedFile[] = [];
   const sidecarsByName = new Map<string, SidecarClaim[]>();
   for (const file of files) {
-    if (isSidecarKind(file.kind)) addTo(sidecarsByName, folded(file.name), { file, describes: [] });
+    if (isSidecarKind(file.kind)) addTo(sidecarsByName, plainSidecarName(file.name), { file, describes: [] });
     else media.push(file);
   }
   const claimSidecars = ({ name, path }: NamedFile): SidecarClaim[] => {

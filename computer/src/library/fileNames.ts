@@ -3,7 +3,8 @@ export type SidecarKind = 'xmp' | 'aae' | 'json';
 export type FileKind = MediaKind | SidecarKind;
 
 const EXTENSIONS: Record<FileKind, string> = {
-  picture: 'jpg jpeg jpe jfif png webp avif tif tiff heic heif hif',
+  // The last six can't be read, and are listed so as to be reported and to keep their sidecars.
+  picture: 'jpg jpeg jpe jfif png webp avif tif tiff heic heif hif bmp gif jp2 jxl psd psb',
   raw: '3fr arw cr2 cr3 crw dcr dng erf iiq kdc mef mos mrw nef nrw orf pef raf raw rw2 rwl sr2 srf srw x3f',
   video: '3gp avi m2ts m4v mkv mov mp mp4 mpeg mpg webm wmv mts',
   xmp: 'xmp',
@@ -15,9 +16,9 @@ const KIND_BY_EXTENSION = new Map(
 );
 
 const OTHER_PROGRAMS_FOLDER =
-  /\.(photoslibrary|photolibrary|migratedphotolibrary|aplibrary|lrdata|lrlibrary|lrcat-data|cocatalog|imovielibrary|fcpbundle|app)$/i;
+  /\.(photoslibrary|photolibrary|migratedphotolibrary|aplibrary|lrdata|lrlibrary|lrcat-data|cocatalog|imovielibrary|fcpbundle)$/i;
 const SYSTEM_FOLDER =
-  /^(@eaDir|@Recycle|@Recently-Snapshot|#recycle|#snapshot|\$Recycle\.Bin|Recycler|Trash|System Volume Information|lost\+found|__MACOSX|iPhoto Library|iPod Photo Cache|node_modules)$/i;
+  /^(@eaDir|@Recycle|@Recently-Snapshot|#recycle|#snapshot|\$Recycle\.Bin|Recycler|Trash|System Volume Information|lost\+found|__MACOSX|iPhoto Library|iPod Photo Cache|node_modules|.+\.app)$/i;
 
 export function isHidden(name: string): boolean {
   return name.startsWith('.');

@@ -1,13 +1,15 @@
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import type { ByteCache, PhotoLibrary, Storage } from '@photo-cleaner/core/ports';
+import { messageOf } from '@photo-cleaner/core/work/errors';
 import { basename, join, resolve } from 'node:path';
 import pMap from 'p-map';
 import type { ImageFile } from '../images/imageFile';
 import { folderNameFor } from './albumNames';
 import { albumAt, type Catalog, find, findAll, type Found, listingOf, photoRefsOf } from './catalog';
 import { contentHash } from './contentHash';
+import { explained, isDiskError } from './diskErrors';
 import { libraryPathOf } from './folders';
-import { canDelete, type Item, ownFiles, whySkipped } from './items';
+import { type Item, ownFiles } from './items';
 import { marksIn } from './marks';
 import { moveToTrash } from './moveToTrash';
 import { addSavedAlbum } from './overview';
@@ -31,17 +33,25 @@ export interface FolderLibraryOptions {
   storage: Storage;
 }
 
+interface SeenFiles {
+  paths: string[];
+  shownPath: string;
+  format: ImageFile['format'] | undefined;
+}
+
+const HASHED_AT_ONCE = 4;
+
 export function openFolderLibrary({ root: givenRoot, cache, storage }: FolderLibraryOptions): FolderLibrary {
   const root = resolve(givenRoot);
   const catalog: Catalog = { root, cache, marks: marksIn(storage), presence: presenceOf(root, storage) };
   /** Answers the calls that come once for each photo, which would otherwise each list a folder. */
-  const lastSeen = new Map<AssetId, { shown: ImageFile | null; paths: string[] }>();
+  const lastSeen = new Map<AssetId, SeenFiles>();
+  const absolute = (path: string): string => join(root, path);
 
   function remember(items: readonly Item[]): void {
     for (const item of items) {
-      const { path, facts } = item.shown;
-      const shown = facts.format ? { path, format: facts.format } : null;
-      lastSeen.set(item.main.path, { shown, paths: ownFiles(item).map((file) => file.path) });
+      const paths = ownFiles(item).map(({ path }) => path);
+      lastSeen.set(item.main.path, { paths, shownPath: item.shown.path, format: item.shown.facts.format });
     }
   }
 
@@ -52,8 +62,17 @@ export function openFolderLibrary({ root: givenRoot, cache, storage }: FolderLib
     return found;
   }
 
+  async function recall(ids: readonly AssetId[]): Promise<(SeenFiles | undefined)[]> {
+    const unseen = ids.filter((id) => !lastSeen.has(id));
+    if (unseen.length > 0) await lookUp(unseen);
+    return ids.map((id) => lastSeen.get(id));
+  }
+
   async function save(wanted: string, ids: readonly AssetId[], mayFillEmpty: boolean): Promise<string> {
-    const folder = await saveAlbum(root, (await lookUp(ids)).items, wanted, { mayFillEmpty });
+    const { items } = await lookUp(ids);
+    if (items.length < new Set(ids).size)
+      throw new Error("Couldn't save the album: some of its photos are no longer in the folder.");
+    const folder = await saveAlbum(root, items, wanted, { mayFillEmpty });
     const albumId = libraryPathOf(root, folder);
     if (albumId) await addSavedAlbum(cache, albumId);
     return folder;
@@ -70,15 +89,13 @@ export function openFolderLibrary({ root: givenRoot, cache, storage }: FolderLib
     read: async (ids) => photoRefsOf(catalog, await lookUp(ids)),
 
     async hash(ids) {
-      const byId = new Map((await lookUp(ids)).items.map((item) => [item.main.path, ownFiles(item)]));
-      const hashOf = (id: AssetId): Promise<string | null> | null => {
-        const files = byId.get(id);
-        return files ? contentHash(files.map(({ path }) => join(root, path))) : null;
-      };
-      return pMap(ids, hashOf, { concurrency: 4 });
+      const photos = await recall(ids);
+      return pMap(photos, (seen) => (seen ? contentHash(seen.paths.map(absolute)) : null), {
+        concurrency: HASHED_AT_ONCE,
+      });
     },
 
-    createAlbum: async (name, ids) => albumAt(basename(await save(join(root, folderNameFor(name)), ids, false))),
+    createAlbum: async (name, ids) => albumAt(basename(await save(absolute(folderNameFor(name)), ids, false))),
 
     saveAlbumAt: (folder, ids) => save(resolve(folder), ids, true),
 
@@ -91,30 +108,25 @@ export function openFolderLibrary({ root: givenRoot, cache, storage }: FolderLib
     },
 
     async delete(ids, onProgress) {
-      const { items } = await lookUp(ids);
-      const kept = items.find((item) => !canDelete(item));
-      if (kept)
-        return {
-          kind: 'failed',
-          cause: whySkipped(kept) ?? `${kept.main.path} is a link to a file outside the folder.`,
-        };
-      await catalog.presence.noteDeleting();
       try {
+        const { items } = await lookUp(ids);
+        await catalog.presence.noteDeleting();
         return await moveToTrash(root, items, onProgress);
+      } catch (error) {
+        return { kind: 'failed', cause: isDiskError(error) ? explained('The drive failed', error) : messageOf(error) };
       } finally {
         for (const id of ids) lastSeen.delete(id);
       }
     },
 
     async imageFile(id) {
-      if (!lastSeen.has(id)) await lookUp([id]);
-      const shown = lastSeen.get(id)?.shown;
-      return shown ? { ...shown, path: join(root, shown.path) } : null;
+      const [seen] = await recall([id]);
+      return seen?.format ? { path: absolute(seen.shownPath), format: seen.format } : null;
     },
 
     async filesOf(id) {
-      if (!lastSeen.has(id)) await lookUp([id]);
-      return lastSeen.get(id)?.paths.map((path) => join(root, path)) ?? [];
+      const [seen] = await recall([id]);
+      return seen?.paths.map(absolute) ?? [];
     },
   };
 }

@@ -6,7 +6,7 @@ import pMap from 'p-map';
 import { ALBUM_MARKER } from './albumMarker';
 import { explained, isMissing } from './diskErrors';
 import type { NamedFile } from './diskFile';
-import { folderOf, isIgnoredFolder, kindOf, pathIn } from './fileNames';
+import { belongsToAnotherProgram, folderOf, isIgnoredFolder, kindOf, pathIn } from './fileNames';
 
 export interface Obstacle {
   path: string;
@@ -18,7 +18,7 @@ export interface Folder {
   /** Null where the folder can't be read. */
   device: number | null;
   files: NamedFile[];
-  subfolders: string[];
+  subfolders: Set<string>;
   /** What such a folder holds is left out. */
   isSavedAlbum: boolean;
   obstacles: Obstacle[];
@@ -27,7 +27,7 @@ export interface Folder {
 const FOLDERS_AT_ONCE = 16;
 
 function emptyFolder(path: string): Folder {
-  return { path, device: null, files: [], subfolders: [], isSavedAlbum: false, obstacles: [] };
+  return { path, device: null, files: [], subfolders: new Set(), isSavedAlbum: false, obstacles: [] };
 }
 
 /** The path in the library of an absolute one, or null where that is outside. */
@@ -49,6 +49,9 @@ async function addLink(root: string, folder: Folder, { name }: Dirent): Promise<
 }
 
 async function readFolder(root: string, path: string): Promise<Folder> {
+  if (path === '' && (await realpath(root)).split(sep).some(belongsToAnotherProgram)) {
+    throw new Error('it belongs to another program, so export its photos to a plain folder first');
+  }
   const entries = await readdir(join(root, path), { withFileTypes: true });
   const folder = { ...emptyFolder(path), device: (await stat(join(root, path))).dev };
   if (path !== '' && entries.some(({ name }) => name === ALBUM_MARKER)) return { ...folder, isSavedAlbum: true };
@@ -57,7 +60,7 @@ async function readFolder(root: string, path: string): Promise<Folder> {
     const kind = kindOf(name);
     if (entry.isSymbolicLink()) await addLink(root, folder, entry);
     else if (entry.isFile() && kind) folder.files.push({ path: pathIn(path, name), name, kind, isSymlink: false });
-    else if (entry.isDirectory() && !isIgnoredFolder(name)) folder.subfolders.push(pathIn(path, name));
+    else if (entry.isDirectory() && !isIgnoredFolder(name)) folder.subfolders.add(pathIn(path, name));
   }
   return folder;
 }
@@ -72,7 +75,7 @@ export async function readAllFolders(root: string): Promise<Folder[]> {
   let level = await readFolders(root, ['']);
   while (level.length > 0) {
     levels.push(level);
-    const below = level.flatMap(({ subfolders }) => subfolders);
+    const below = level.flatMap(({ subfolders }) => [...subfolders]);
     level = await pMap(below, readOrReport, { concurrency: FOLDERS_AT_ONCE });
   }
   return levels.flat();
@@ -82,7 +85,7 @@ export async function readAllFolders(root: string): Promise<Folder[]> {
 export async function readFolders(root: string, paths: Iterable<string>): Promise<Folder[]> {
   const reached = new Map<string, Promise<Folder | null>>();
   const descendTo = async (path: string): Promise<Folder | null> => {
-    if (path !== '' && !(await reach(folderOf(path)))?.subfolders.includes(path)) return null;
+    if (path !== '' && !(await reach(folderOf(path)))?.subfolders.has(path)) return null;
     return readFolder(root, path).catch((error: unknown) => {
       if (path !== '' && isMissing(error)) return null;
       throw new Error(explained(`The folder ${join(root, path)} can't be read`, error));

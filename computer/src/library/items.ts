@@ -89,22 +89,19 @@ export function ownFiles(item: Item): ReadFile[] {
   return [...item.media, ...sidecarsOnlyOf(item, (path) => item.media.some((file) => file.path === path))];
 }
 
-/** A sidecar that can't be read may be all that says that the photo is a favorite. */
-function unreadableSidecarOf(item: Item): ReadFile | undefined {
-  return withLinks(item)
-    .flatMap(({ sidecars }) => sidecars)
-    .find(({ file }) => file.facts.problem)?.file;
+function sidecarProblemOf(item: Item): string | undefined {
+  for (const { sidecars } of withLinks(item)) {
+    const broken = sidecars.find(({ file }) => file.facts.problem)?.file;
+    if (broken) return `The sidecar ${broken.name} may mark a favorite, but can't be used. ${broken.facts.problem}`;
+  }
+  return undefined;
 }
 
-export function canDelete(item: Item): boolean {
-  // A symbolic link names a photo only where the file itself is outside the library.
-  return !item.main.isSymlink && !unreadableSidecarOf(item);
+export function whyUndeletable(item: Item): string | undefined {
+  // A symbolic link names a photo only where the file itself is not in the library.
+  return item.main.isSymlink ? `${item.main.path} is a link to a file outside the folder.` : sidecarProblemOf(item);
 }
 
 export function whySkipped(item: Item): string | undefined {
-  const sidecar = unreadableSidecarOf(item);
-  return (
-    item.shown.facts.problem ??
-    (sidecar && `The sidecar ${sidecar.name} may mark this as a favorite, but can't be used. ${sidecar.facts.problem}`)
-  );
+  return item.shown.facts.problem ?? sidecarProblemOf(item);
 }

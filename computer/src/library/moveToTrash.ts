@@ -1,11 +1,10 @@
 import type { DeleteAnswer, OnProgress } from '@photo-cleaner/core/ports';
 import { inBatches } from '@photo-cleaner/core/work/collections';
-import { lstatSync } from 'node:fs';
-import { access, constants } from 'node:fs/promises';
-import { join } from 'node:path';
+import { accessSync, constants, existsSync, lstatSync, realpathSync } from 'node:fs';
+import { join, parse } from 'node:path';
 import { explained } from './diskErrors';
 import { folderOf } from './fileNames';
-import { type Item, sidecarsOnlyOf, withLinks } from './items';
+import { type Item, sidecarsOnlyOf, whyUndeletable, withLinks } from './items';
 
 /** `trash` compares each path of a call with every other. */
 const PHOTOS_AT_ONCE = 50;
@@ -27,15 +26,34 @@ async function trashFiles(paths: readonly string[]): Promise<string | undefined>
   return left && explained(`The trash is missing or would not take ${left}`, failure);
 }
 
-async function whyReadOnly(root: string, items: readonly Item[]): Promise<string | undefined> {
-  for (const folder of new Set(items.flatMap(withLinks).map(({ main }) => join(root, folderOf(main.path))))) {
-    try {
-      await access(folder, constants.W_OK);
-    } catch (error) {
-      return explained(`The folder ${folder} can't be changed`, error);
-    }
+/** On a drive without a Recycle Bin, such as a card or a share, Windows may delete for good. */
+function lacksRecycleBin(folder: string): boolean {
+  const wslDrive = process.env.WSL_DISTRO_NAME && /^\/mnt\/[a-z](?=\/|$)/.exec(folder)?.[0];
+  const drive = process.platform === 'win32' ? parse(folder).root : wslDrive;
+  return drive ? drive.startsWith('\\\\') || !existsSync(join(drive, '$Recycle.Bin')) : false;
+}
+
+function whyFolderKeepsItsFiles(folder: string): string | undefined {
+  try {
+    accessSync(folder, constants.W_OK);
+    return lacksRecycleBin(realpathSync.native(folder)) ? `The drive of ${folder} has no Recycle Bin.` : undefined;
+  } catch (error) {
+    return explained(`The folder ${folder} can't be changed`, error);
   }
-  return undefined;
+}
+
+/** Finds beforehand what can't go, so that no photo goes in part. */
+function refusalsOf(root: string, items: readonly Item[]): (string | undefined)[] {
+  const foldersOf = (item: Item): string[] => withLinks(item).map(({ main }) => folderOf(main.path));
+  const folders = [...new Set(items.flatMap(foldersOf))];
+  const byFolder = new Map(folders.map((folder) => [folder, whyFolderKeepsItsFiles(join(root, folder))]));
+  return items.map(
+    (item) =>
+      whyUndeletable(item) ??
+      foldersOf(item)
+        .map((folder) => byFolder.get(folder))
+        .find(Boolean),
+  );
 }
 
 export async function moveToTrash(
@@ -44,22 +62,25 @@ export async function moveToTrash(
   onProgress?: OnProgress,
 ): Promise<DeleteAnswer> {
   const absolute = ({ path }: { path: string }): string => join(root, path);
-  const obstacle = await whyReadOnly(root, items);
-  if (obstacle) return { kind: 'failed', cause: obstacle };
-  const going = new Set<string>();
+  const refusals = refusalsOf(root, items);
+  const mediaGone = new Set<string>();
+  let cause = refusals.find(Boolean);
   let done = 0;
-  for (const batch of inBatches(items, PHOTOS_AT_ONCE)) {
+  for (const batch of inBatches(
+    items.filter((_, i) => !refusals[i]),
+    PHOTOS_AT_ONCE,
+  )) {
     // The file that names a photo goes first, so that a photo that is still listed never lacks a part.
     const mainFailure = await trashFiles(batch.map(({ main }) => absolute(main)));
     const gone = batch.filter(({ main }) => !isStillThere(absolute(main)));
     const places = gone.flatMap(withLinks);
-    for (const { media } of places) for (const { path } of media) going.add(path);
-    const parts = places.flatMap((item) => [...item.media, ...sidecarsOnlyOf(item, (path) => going.has(path))]);
+    for (const { path } of places.flatMap(({ media }) => media)) mediaGone.add(path);
+    const parts = places.flatMap((item) => [...item.media, ...sidecarsOnlyOf(item, (path) => mediaGone.has(path))]);
     const partFailure = await trashFiles([...new Set(parts.map(absolute))].filter(isStillThere));
+    cause ??= mainFailure ?? partFailure;
+    if (gone.length === 0) break;
     done += gone.length;
     onProgress?.({ done, total: items.length });
-    const cause = mainFailure ?? partFailure;
-    if (cause) return { kind: 'failed', cause };
   }
-  return { kind: 'done' };
+  return cause ? { kind: 'failed', cause } : { kind: 'done' };
 }

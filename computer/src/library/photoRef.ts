@@ -1,7 +1,7 @@
 import type { AlbumId, AssetId, MediaSubtype, PhotoRef } from '@photo-cleaner/core/model/photo';
 import { sumOf } from '@photo-cleaner/core/work/collections';
 import { foldersAround, isAppleEdit } from './fileNames';
-import { canDelete, type Item, ownFiles, withLinks } from './items';
+import { type Item, ownFiles, whyUndeletable, withLinks } from './items';
 import { placeAt } from './metadata/facts';
 import { isNamedAsEdit } from './sidecarNames';
 import { captureTimeOf, type ZoneSpan } from './timeline';
@@ -64,7 +64,7 @@ export function photoRefOf(item: Item, { zones, favorites, albumsOf }: Surroundi
     width: shown.facts.width ?? 0,
     height: shown.facts.height ?? 0,
     albumIds: [...albumIds],
-    metadataCount: main.facts.metadataCount ?? 0,
-    canDelete: canDelete(item),
+    metadataCount: (main.facts.metadataCount ?? 0) + item.sidecars.length,
+    canDelete: !whyUndeletable(item),
   };
 }

@@ -20,14 +20,15 @@ export interface Presence {
   noteDeleting(): Promise<void>;
 }
 
-async function showsNothing(folder: string): Promise<boolean> {
-  for await (const { name } of await opendir(folder)) if (!isHidden(name)) return false;
-  return true;
-}
-
-async function identityOf(folder: string): Promise<string> {
-  const { dev, ino } = await stat(folder);
-  return `${dev}:${ino}`;
+async function lookAt(folder: string): Promise<{ identity: string; isEmpty: boolean } | null> {
+  try {
+    const { dev, ino } = await stat(folder);
+    const identity = `${dev}:${ino}`;
+    for await (const { name } of await opendir(folder)) if (!isHidden(name)) return { identity, isEmpty: false };
+    return { identity, isEmpty: true };
+  } catch {
+    return null;
+  }
 }
 
 export function presenceOf(root: string, storage: Storage): Presence {
@@ -40,14 +41,10 @@ export function presenceOf(root: string, storage: Storage): Presence {
       const { mountPoints, deletedFrom } = await seen();
       const obstacles: Obstacle[] = [];
       for (const path of mountPoints) {
-        const folder = join(root, path);
-        const isThere = async (): Promise<boolean> =>
-          !(await showsNothing(folder)) || deletedFrom.includes(await identityOf(folder));
-        if (await isThere().catch(() => false)) continue;
-        obstacles.push({
-          path,
-          cause: `The folder ${folder} held photos, and now shows nothing. If it is on a drive, connect that drive.`,
-        });
+        const folder = await lookAt(join(root, path));
+        if (folder && (!folder.isEmpty || deletedFrom.includes(folder.identity))) continue;
+        const cause = `The folder ${join(root, path)} held photos and now shows nothing. If it is on a drive, connect that drive.`;
+        obstacles.push({ path, cause });
       }
       return obstacles;
     },
@@ -62,9 +59,14 @@ export function presenceOf(root: string, storage: Storage): Presence {
     },
 
     async noteDeleting() {
-      const { mountPoints } = await seen();
-      const identities = await Promise.all(mountPoints.map((path) => identityOf(join(root, path)).catch(() => [])));
-      await stored.put('seen', { mountPoints, deletedFrom: identities.flat() });
+      const before = await seen();
+      const deletedFrom = new Set(before.deletedFrom);
+      for (const path of before.mountPoints) {
+        const folder = await lookAt(join(root, path));
+        if (folder && !folder.isEmpty) deletedFrom.add(folder.identity);
+      }
+      if (deletedFrom.size > before.deletedFrom.length)
+        await stored.put('seen', { ...before, deletedFrom: [...deletedFrom] });
     },
   };
 }

@@ -76,6 +76,9 @@ export async function saveAlbum(
     await save(root, items, destination);
     return destination.folder;
   } catch (error) {
+    const wasNameTakenMeanwhile =
+      codeOf(error) === 'ENOTEMPTY' && (error as NodeJS.ErrnoException).syscall === 'rename';
+    if (wasNameTakenMeanwhile) return saveAlbum(root, items, wanted, { mayFillEmpty });
     throw new Error(explained(`Couldn't save the album to ${wanted}`, error));
   }
 }

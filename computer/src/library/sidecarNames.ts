@@ -9,7 +9,14 @@ export function isNamedAsEdit(name: string): boolean {
   return EDIT_ENDING.test(folded(stemOf(name)));
 }
 
-/** Every folded name that a sidecar of this picture or video may have. */
+/** A sidecar's folded name, without whatever Takeout had room for of `.supplemental-metadata`. */
+export function plainSidecarName(name: string): string {
+  return folded(name).replace(/(?<=\.\w+)\.[a-z-]*(?=(\(\d+\))?\.json$)/, (ending) =>
+    '.supplemental-metadata'.startsWith(ending) ? '' : ending,
+  );
+}
+
+/** Every plain name that a sidecar of this picture or video may have. */
 export function sidecarNamesOf(mediaName: string): Set<string> {
   const name = folded(mediaName);
   const family = familyNameOf(name);
@@ -25,7 +32,7 @@ export function sidecarNamesOf(mediaName: string): Set<string> {
 function takeoutNamesOf(name: string): string[] {
   const extension = name.slice(stemOf(name).length);
   const spellings = (stem: string, counter: string): string[] =>
-    [`${stem}${extension}.supplemental-metadata`, stem + extension, stem].flatMap((title) => [
+    [stem + extension, stem].flatMap((title) => [
       `${title}${counter}.json`,
       `${title.slice(0, TAKEOUT_NAME_LENGTH)}${counter}.json`,
     ]);

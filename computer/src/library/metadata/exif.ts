@@ -25,7 +25,7 @@ const CAMERA_TAGS = [
 const RENDERINGS: Record<number, MediaSubtype> = { 2: 'hdr', 3: 'hdr', 6: 'panorama', 7: 'portrait', 8: 'portrait' };
 
 /** A file may give any tag any type, whatever the standard says. */
-type LooseTags = Record<string, { value?: unknown; computed?: unknown } | undefined>;
+export type LooseTags = Record<string, { value?: unknown; computed?: unknown } | undefined>;
 
 function textOf(tags: LooseTags, name: string): string {
   const value = tags[name]?.value;
@@ -34,7 +34,9 @@ function textOf(tags: LooseTags, name: string): string {
 
 function bytesOf(tags: LooseTags, name: string): Buffer {
   const value = tags[name]?.value;
-  return Array.isArray(value) || value instanceof Uint8Array ? Buffer.from(value) : Buffer.alloc(0);
+  return Array.isArray(value) || value instanceof Uint8Array
+    ? Buffer.from(new Uint8Array(value).buffer)
+    : Buffer.alloc(0);
 }
 
 function timeOf(tags: LooseTags, which: 'Original' | 'Digitized'): Pick<Facts, 'wallTime' | 'utcOffset'> | undefined {

@@ -1,15 +1,17 @@
 import ExifReader, { type ExpandedTags } from 'exifreader';
-import { readFileSync } from 'node:fs';
 import type { ImageFile } from '../../images/imageFile';
 import { checkedByteSize } from '../../images/limits';
-import { exifFacts } from './exif';
+import { exifFacts, type LooseTags } from './exif';
 import type { Facts } from './facts';
+import { compressedXmpOf } from './pngXmp';
 import { exifPartsOfRaw } from './rawContainers';
-import { readRange } from './readRange';
+import { readEnds, readRange } from './readRange';
 import { parseXmp, xmpPacketsIn } from './xmp';
 
 const SHORT_HEAD_BYTES = 64 * 1024;
 const LONG_HEAD_BYTES = 1024 * 1024;
+const MOST_BYTES_READ = 24 * 1024 * 1024;
+const END_BYTES = 4 * 1024 * 1024;
 
 interface Header {
   bytes: Buffer;
@@ -38,15 +40,21 @@ function headerIn(bytes: Buffer): Header {
   }
 }
 
-function typeOf({ tags }: Header): string | undefined {
-  return tags.file?.FileType?.value;
+function typeOf({ tags }: Header): string {
+  return tags.file?.FileType?.value ?? 'unknown';
+}
+
+function isRawTiff({ bytes, tags }: Header): boolean {
+  const { DNGVersion, SubfileType } = (tags.exif ?? {}) as LooseTags;
+  const startsWithPreview = SubfileType?.value === 1;
+  return DNGVersion !== undefined || startsWithPreview || bytes.toString('latin1', 8, 11) === 'CR\x02';
 }
 
 function formatOf(header: Header, isNamedRaw: boolean): ImageFile['format'] | undefined {
   const type = typeOf(header);
   if (type === 'heic') return 'heic';
-  if (type === 'tiff') return isNamedRaw || header.bytes.toString('latin1', 8, 10) === 'CR' ? 'raw' : 'standard';
-  if (type && ['jpeg', 'png', 'webp', 'avif'].includes(type)) return 'standard';
+  if (type === 'tiff') return isNamedRaw || isRawTiff(header) ? 'raw' : 'standard';
+  if (['jpeg', 'png', 'webp', 'avif'].includes(type)) return 'standard';
   return isNamedRaw || exifPartsOfRaw(header.bytes) ? 'raw' : undefined;
 }
 
@@ -59,8 +67,11 @@ async function completed(start: Header, path: string, size: number): Promise<Hea
     const longer = headerIn(await readRange(path, 0, LONG_HEAD_BYTES));
     if (isComplete(longer)) return longer;
   }
-  // Not async, so that one whole file is in memory at a time.
-  return headerIn(readFileSync(path));
+  const isReadInOrder = ['jpeg', 'png'].includes(typeOf(start));
+  if (size <= MOST_BYTES_READ || isReadInOrder)
+    return headerIn(await readRange(path, 0, Math.min(size, MOST_BYTES_READ)));
+  const { bytes, tags } = headerIn(await readEnds(path, size, END_BYTES));
+  return { tags, bytes: Buffer.concat([bytes.subarray(0, END_BYTES), bytes.subarray(-END_BYTES)]) };
 }
 
 async function rawHeader(path: string): Promise<Header> {
@@ -73,12 +84,18 @@ function displayedSize(header: Header): Pick<Facts, 'width' | 'height'> {
   const { file, pngFile, exif } = header.tags;
   const width = (pngFile ?? file)?.['Image Width']?.value;
   const height = (pngFile ?? file)?.['Image Height']?.value;
-  if (!width || !height) return {};
-  // HEIC and AVIF are turned by their container. Their EXIF orientation only repeats that.
-  const isTurned = ['heic', 'avif'].includes(typeOf(header) ?? '')
+  const isHeif = ['heic', 'avif'].includes(typeOf(header));
+  const mayBeCropped = isHeif && header.bytes.includes('clap');
+  if (!width || !height || mayBeCropped) return {};
+  // These are turned by their container. Their EXIF orientation only repeats that.
+  const isTurned = isHeif
     ? [90, 270].includes(Number(file?.Rotation?.value))
     : [5, 6, 7, 8].includes(Number(exif?.Orientation?.value));
   return isTurned ? { width: height, height: width } : { width, height };
+}
+
+async function xmpOf(header: Header): Promise<string> {
+  return xmpPacketsIn(header.bytes) || (typeOf(header) === 'png' ? compressedXmpOf(header.bytes) : '');
 }
 
 /** Without a size where only the decoder can tell it. */
@@ -88,5 +105,5 @@ export async function readPictureFacts(path: string, size: number, isNamedRaw: b
   await checkedByteSize({ path, format: format ?? 'standard' });
   if (!format) return { problem: 'The file is not a picture in a supported format.' };
   const header = await (format === 'raw' ? rawHeader(path) : completed(start, path, size));
-  return { format, ...displayedSize(header), ...exifFacts(header.tags, parseXmp(xmpPacketsIn(header.bytes))) };
+  return { format, ...displayedSize(header), ...exifFacts(header.tags, parseXmp(await xmpOf(header))) };
 }

@@ -5,10 +5,9 @@ import { parseXmp } from './xmp';
 
 export const MAX_SIDECAR_BYTES = 16_000_000;
 
-const DAMAGED: Facts = { problem: 'It is damaged.' };
 const YEAR_2200_SECONDS = 7_258_118_400;
 
-const Place = z.object({ latitude: z.coerce.number(), longitude: z.coerce.number() }).optional().catch(undefined);
+const Place = z.object({ latitude: z.number(), longitude: z.number() }).optional().catch(undefined);
 const Takeout = z.object({
   photoTakenTime: z
     .object({ timestamp: z.coerce.number().min(-YEAR_2200_SECONDS).max(YEAR_2200_SECONDS).catch(0) })
@@ -26,7 +25,9 @@ export async function readSidecarText(path: string): Promise<string> {
 
 export function parseXmpSidecar(text: string): Facts {
   // The part that a cut-off file has lost may have held the rating.
-  return /<\/(\w+:)?RDF\s*>|<(\w+:)?RDF[^<>]*\/>/.test(text) && !text.includes('\0') ? parseXmp(text) : DAMAGED;
+  return /<\/(\w+:)?RDF\s*>|<(\w+:)?RDF[^<>]*\/>/.test(text) && !text.includes('\0')
+    ? parseXmp(text)
+    : { problem: 'It is cut short or is not XMP.' };
 }
 
 export function parseTakeoutSidecar(text: string): Facts {
@@ -34,7 +35,7 @@ export function parseTakeoutSidecar(text: string): Facts {
   try {
     json = JSON.parse(text);
   } catch {
-    return DAMAGED;
+    return { problem: 'It is not valid JSON.' };
   }
   const { photoTakenTime, geoData, geoDataExif, favorited } = Takeout.safeParse(json).data ?? {};
   if (photoTakenTime === undefined && favorited === undefined) return { isForeign: true };

@@ -7,11 +7,17 @@ function property(name: string): RegExp {
 }
 
 const RATING = property('Rating');
+const HOLDS_VIDEO = property('(?:MotionPhoto|MicroVideo)');
 const TAKEN = property('DateTimeOriginal');
 const CREATED = property('DateCreated');
 
 function valuesOf(pattern: RegExp, xmp: string): string[] {
   return Array.from(xmp.matchAll(pattern), (match) => match[1]!.trim());
+}
+
+function subtypeOf(xmp: string): Facts['subtype'] {
+  if (/:UserComment[^/]{0,200}[>"]Screenshot[<"]/.test(xmp)) return 'screenshot';
+  return valuesOf(HOLDS_VIDEO, xmp).includes('1') ? 'live' : undefined;
 }
 
 /** An XML parser would take longer than the rest of a listing, and lose the rating of a malformed packet. */
@@ -21,11 +27,11 @@ export function parseXmp(xmp: string): Facts {
     isFavorite: valuesOf(RATING, xmp).map(parseFloat).some(isFavoriteRating),
     wallTime: parseWallTime(taken),
     utcOffset: parseOffset(taken),
-    subtype: /:UserComment[^/]{0,200}[>"]Screenshot[<"]/.test(xmp) ? 'screenshot' : undefined,
+    subtype: subtypeOf(xmp),
   };
 }
 
-const LONGEST_PACKET = 4_000_000;
+export const LONGEST_PACKET = 4_000_000;
 
 /** Formats store their packets as plain text, so that they can be found without knowing the format. */
 export function xmpPacketsIn(bytes: Buffer): string {
