@@ -32,6 +32,8 @@ interface ViewerProps {
   shown: Shown;
   onShow: (id: AssetId) => void;
   onClose: () => void;
+  /** Keys that have no button among the actions. */
+  shortcuts?: readonly Shortcut[];
 }
 
 function positionIn(ids: readonly AssetId[], { assetId, frames }: Shown): number {
@@ -43,7 +45,7 @@ function positionIn(ids: readonly AssetId[], { assetId, frames }: Shown): number
   );
 }
 
-function Darkroom({ ids, shown, onShow, onClose }: ViewerProps): ReactNode {
+function Darkroom({ ids, shown, onShow, onClose, shortcuts: extra = [] }: ViewerProps): ReactNode {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -59,6 +61,7 @@ function Darkroom({ ids, shown, onShow, onClose }: ViewerProps): ReactNode {
     { keys: ['ArrowLeft'], label: strings.previous, run: () => step(-1) },
     { keys: ['ArrowRight'], label: strings.next, run: () => step(1) },
     ...stageShortcuts(stage),
+    ...extra,
     { keys: ['Shift+?'], label: common.shortcuts, run: () => setIsListingKeys(true) },
   ];
   useShortcuts(shortcuts);

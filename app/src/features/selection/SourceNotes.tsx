@@ -1,0 +1,38 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../ui/Banner';
+import { space } from '../../ui/theme';
+import type { Load } from '../../ui/useLoad';
+import { UnjudgedNote } from '../viewer/UnjudgedNote';
+import type { OpenSource } from './openSelection';
+import { strings } from './strings';
+
+/** Says which photos of the source are not among those to pick from. */
+export function SourceNotes({ source, refresh }: { source: OpenSource; refresh: Load<void> }): ReactNode {
+  const [dismissedFor, setDismissedFor] = useState<OpenSource | null>(null);
+  const { droppedCount, hiddenCount, skipped, cloudOnlyIds } = source;
+  return (
+    <>
+      {refresh.status === 'failed' && (
+        <Banner
+          tone="problem"
+          title={strings.notes.stale}
+          message={refresh.message}
+          onRetry={refresh.retry}
+          style={styles.note}
+        />
+      )}
+      {droppedCount > 0 && dismissedFor !== source && (
+        <Banner
+          message={strings.notes.dropped(droppedCount)}
+          onDismiss={() => setDismissedFor(source)}
+          style={styles.note}
+        />
+      )}
+      {hiddenCount > 0 && <Banner message={strings.notes.hidden(hiddenCount)} style={styles.note} />}
+      <UnjudgedNote skipped={skipped} cloudOnlyIds={cloudOnlyIds} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ note: { marginHorizontal: space.sm, marginTop: space.sm } });

@@ -1,0 +1,87 @@
+import { dayText, localDay } from '@photo-cleaner/core/model/time';
+import Layers2 from 'lucide-react-native/icons/layers-2';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../../ui/Badge';
+import { PhotoTile } from '../../../ui/PhotoTile';
+import { Text } from '../../../ui/Text';
+import { sizes, space, themedStyles } from '../../../ui/theme';
+import { pinActions } from '../actions';
+import { Arrival } from '../Arrival';
+import { BADGES, reasonFor, standingOf } from '../standing';
+import { strings } from '../strings';
+import type { Editor } from '../useEditor';
+import type { PhotoItem } from './gridItems';
+
+const LOOK_ALIKE = { icon: Layers2, label: strings.lookAlike };
+
+interface TileProps {
+  item: PhotoItem;
+  editor: Editor;
+  side: number;
+  /** Only the cursor's tile is a tab stop: the arrow keys reach the others. */
+  cursor: 'elsewhere' | 'unmarked' | 'marked' | 'focused';
+  hasJustChanged: () => boolean;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+export function Tile({ item, editor, side, cursor, hasJustChanged, ...presses }: TileProps): ReactNode {
+  const styles = useStyles();
+  const view = useRef<ComponentRef<typeof View>>(null);
+  const { assetId, kind } = item;
+  useEffect(() => {
+    if (cursor === 'focused') view.current?.focus();
+  }, [assetId, cursor]);
+
+  const { photo } = editor.picker.find(assetId)!.judged;
+  const standing = standingOf(assetId, editor);
+  const reason = reasonFor(assetId, editor);
+  const isPinned = standing === 'kept' || standing === 'cut';
+  const badge = isPinned ? BADGES[standing] : kind === 'lookAlike' ? LOOK_ALIKE : null;
+  return (
+    <Arrival
+      subject={`${assetId} ${standing}`}
+      isNew={hasJustChanged}
+      style={[styles.cell, kind === 'lookAlike' && styles.setBack]}
+    >
+      <PhotoTile
+        {...presses}
+        ref={view}
+        photo={photo}
+        size={side}
+        label={[(badge ?? BADGES[standing]).label, reason, photo.fileName, dayText(localDay(photo))].join(', ')}
+        tabIndex={cursor === 'elsewhere' ? -1 : 0}
+        actions={pinActions(assetId, editor).filter(({ isDisabled }) => !isDisabled)}
+        style={[styles.tile, kind === 'lookAlike' && styles.inset]}
+      >
+        {standing === 'cut' && <View style={[styles.cover, styles.faded]} />}
+        {badge && <Badge {...badge} style={styles.badge} />}
+        <View style={styles.scrim}>
+          <Text variant="caption" color="onScrim" numberOfLines={2} style={styles.reason}>
+            {reason}
+          </Text>
+        </View>
+        {(cursor === 'marked' || cursor === 'focused') && <View style={[styles.cover, styles.ring]} />}
+      </PhotoTile>
+    </Arrival>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  cell: { aspectRatio: 1, marginRight: sizes.gridGap, marginBottom: sizes.gridGap },
+  setBack: { padding: space.sm, backgroundColor: colors.fill },
+  tile: { padding: 0 },
+  inset: { borderRadius: space.xs },
+  cover: { position: 'absolute', inset: 0 },
+  faded: { backgroundColor: colors.photoGround, opacity: 0.55 },
+  ring: { borderWidth: 3, borderColor: colors.accent, boxShadow: `inset 0 0 0 2px ${colors.photoGround}` },
+  badge: { position: 'absolute', top: space.xs, left: space.xs },
+  scrim: {
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+    paddingHorizontal: 6,
+    backgroundImage: `linear-gradient(rgba(0, 0, 0, 0), rgba(0, 0, 0, 0.56) ${space.lg}px)`,
+  },
+  reason: { lineHeight: 15 },
+}));

@@ -1,0 +1,54 @@
+import type { AssetId } from '@photo-cleaner/core/model/photo';
+import type { Picker } from '@photo-cleaner/core/selection/picker';
+import { inBatches, splitWhere } from '@photo-cleaner/core/work/collections';
+import { useMemo, useState } from 'react';
+import { isPhoto, type GridItem, type PhotoItem } from './gridItems';
+
+export const MOVES = ['Left', 'Right', 'Up', 'Down'] as const;
+export type Move = (typeof MOVES)[number];
+
+/** A photo alone stands for its tile among the chosen, so that the cursor does not follow a cut to the grid's end. */
+export type Target = Pick<PhotoItem, 'assetId'> & Partial<PhotoItem>;
+
+/** The photo that the keys act on and the preview shows. */
+export interface Cursor {
+  tile: PhotoItem | undefined;
+  /** The tile's photo, or a look-alike of it that the grid does not show. */
+  assetId: AssetId | undefined;
+  place: (target: Target) => void;
+}
+
+/** The photo's own tile, or else one of its set, or else the next in time. */
+export function tileFor(target: Target, items: readonly GridItem[], picker: Picker): PhotoItem | undefined {
+  const tiles = items.filter(isPhoto);
+  const inOrder = tiles.filter(({ kind }) => kind !== 'cut');
+  const wanted = picker.find(target.assetId);
+  return (
+    tiles.find(({ key }) => key === target.key) ??
+    inOrder.find(({ assetId }) => assetId === target.assetId) ??
+    inOrder.find(({ assetId }) => picker.find(assetId)!.set === wanted?.set) ??
+    inOrder.find(({ assetId }) => picker.find(assetId)!.index >= (wanted?.index ?? 0)) ??
+    inOrder.at(-1) ??
+    tiles[0]
+  );
+}
+
+export function tileBeside(tile: PhotoItem, move: Move, items: readonly GridItem[], columns: number): PhotoItem {
+  const by = move === 'Left' || move === 'Up' ? -1 : 1;
+  if (move === 'Left' || move === 'Right') {
+    const tiles = items.filter(isPhoto);
+    return tiles[tiles.indexOf(tile) + by] ?? tile;
+  }
+  const sections = splitWhere(items, (_, item) => !isPhoto(item));
+  const rows = sections.flatMap((section) => inBatches(section.filter(isPhoto), columns));
+  const from = rows.findIndex((row) => row.includes(tile));
+  const row = rows[from + by];
+  return row?.[rows[from]!.indexOf(tile)] ?? row?.at(-1) ?? tile;
+}
+
+export function useCursor(items: readonly GridItem[], picker: Picker): Cursor {
+  const [target, place] = useState<Target | null>(null);
+  const tile = useMemo(() => (target ? tileFor(target, items, picker) : items.find(isPhoto)), [items, picker, target]);
+  const isOfTilesSet = target && tile && picker.find(target.assetId)?.set === picker.find(tile.assetId)?.set;
+  return { tile, assetId: (isOfTilesSet ? target : tile)?.assetId, place };
+}

@@ -1,0 +1,51 @@
+import { MIXES } from '@photo-cleaner/core/model/options';
+import type { Shortcut } from '../../ui/keyboard/useShortcuts';
+import { strings as common } from '../../ui/strings';
+import { shortcutsOf } from '../viewer/stageShortcuts';
+import { pinActions, retraceAction } from './actions';
+import { MOVES } from './grid/useCursor';
+import type { GridControl } from './grid/useGrid';
+import type { Outputs } from './output/useOutputs';
+import type { Overlay } from './Overlays';
+import { strings } from './strings';
+import type { Editor } from './useEditor';
+
+export function selectionShortcuts(
+  editor: Editor,
+  grid: GridControl,
+  outputs: Outputs,
+  open: (overlay: Overlay) => void,
+): Shortcut[] {
+  const { size, edit } = editor;
+  const { assetId } = grid.cursor;
+  const onPhoto: Shortcut[] =
+    assetId === undefined
+      ? []
+      : [
+          { keys: ['Space', 'Enter'], label: strings.view, run: () => open({ kind: 'viewer', assetId }) },
+          ...shortcutsOf(pinActions(assetId, editor)),
+        ];
+  const onPicks: Shortcut[] = [
+    { keys: ['s'], label: strings.album.action, run: outputs.saveAlbum },
+    { keys: ['Shift+f'], label: strings.favorites.action, run: outputs.favorites.run },
+    { keys: ['Shift+s'], label: strings.share.action, run: outputs.share.run },
+  ];
+  return [
+    ...MOVES.map((move) => ({ keys: [`Arrow${move}`], label: strings.moves[move], run: () => grid.move(move) })),
+    ...onPhoto,
+    ...shortcutsOf([retraceAction('undo', editor), retraceAction('redo', editor)]),
+    { keys: ['='], label: strings.size.more, run: () => edit({ kind: 'size', size: size + 1 }) },
+    { keys: ['-'], label: strings.size.fewer, run: () => edit({ kind: 'size', size: size - 1 }) },
+    { keys: ['t'], label: strings.size.type, run: () => open({ kind: 'size', digits: '' }) },
+    ...MIXES.map((mix, index) => ({
+      keys: [String(index + 1)],
+      label: strings.mixShortcut(strings.mixes[mix]),
+      run: () => edit({ kind: 'mix', mix }),
+    })),
+    { keys: ['n'], label: strings.views.others, run: () => grid.view.toggle('others') },
+    { keys: ['g'], label: strings.views.groups, run: () => grid.view.toggle('groups') },
+    { keys: ['d'], label: strings.views.sections, run: () => grid.view.toggle('sections') },
+    ...(outputs.isEmpty ? [] : onPicks),
+    { keys: ['Shift+?'], label: common.shortcuts, run: () => open({ kind: 'shortcuts' }) },
+  ];
+}
