@@ -42,6 +42,20 @@ it('skips a photo with no preview for now, not for good', async () => {
   });
 });
 
+it.each<[string, (row: number) => boolean, number | null]>([
+  ['a line of lashes for closed eyes', (row) => row === 16, 0],
+  ['sunglasses for eyes that cannot be judged', (row) => row >= 10 && row <= 22, null],
+])('takes flat lids over %s', async (_, isDark, eyesOpen) => {
+  const eyeAt = (left: number) => ({
+    outline: [0, 20, 40, 60, 40, 20].map((x, i) => ({ x: left + x, y: i > 3 ? 101 : 100 })),
+  });
+  const eyeSquare = Uint8Array.from({ length: 3 * 32 * 32 }, (_, i) => (isDark(Math.floor(i / 96)) ? 20 : 180));
+  const box = { x: 0.3, y: 0.3, width: 0.3, height: 0.4 };
+  const face = { box, widthInPixels: 300, confidence: 1, yaw: 0, pitch: 0, eyes: [eyeAt(50), eyeAt(170)], eyeSquare };
+  const { analyzer } = await launch({ assets: [anAsset('portrait', { faces: [face] })] });
+  expect(await analyzer.analyze('portrait', 'close')).toMatchObject({ eyesOpen });
+});
+
 it('finds no look-alikes on a simulator that gives every picture one print', async () => {
   const { analyzer } = await launch({ assets: many(2), vision: 'constantPrint' });
   const [a, b] = (await Promise.all(['p0', 'p1'].map((id) => analyzer.analyze(id, 'close')))) as PhotoScores[];

@@ -3,5 +3,5 @@ import { PhotoView } from '../../../modules/photo-engine/src/native';
 import type { PhotoImageProps } from '../types';
 
 export function PhotoImage(props: PhotoImageProps): ReactElement {
-  return <PhotoView {...props} aria-hidden />;
+  return <PhotoView {...props} accessibilityElementsHidden />;
 }

@@ -6,6 +6,7 @@ import { score, SCORING_REVISION } from '@photo-cleaner/core/scoring/score';
 import DataLoader from 'dataloader';
 import type { MeasuringFailure, MeasuringResult, PhotoEngine } from '../../../modules/photo-engine/src/types';
 import { rethrowAsSentence } from './engineErrors';
+import { visibilityIn } from './eyeVisibility';
 
 const BATCH_SIZE = 8;
 /** Enough that the device has the next batch to measure while this thread scores the last. */
@@ -24,9 +25,10 @@ const CAUSES: Record<MeasuringFailure, string> = {
 function scoresOf({ measurements, failure }: MeasuringResult, trustsPrints: boolean): PhotoScores | Unanalysable {
   // PhotoKit does not tell a damaged file from one that is away for now, so every failure gets another try.
   if (!measurements) return { cause: CAUSES[failure], isLasting: false };
-  const { isFullPreview, visionPrint, ...measured } = measurements;
+  const { isFullPreview, visionPrint, faces, ...measured } = measurements;
   return score({
     ...measured,
+    faces: faces.map(({ eyeSquare, ...face }) => (eyeSquare ? { ...face, visibility: visibilityIn(eyeSquare) } : face)),
     preview: isFullPreview ? 'full' : 'tooSmall',
     featurePrint: trustsPrints ? fromVisionPrint(Float32Array.from(visionPrint)) : new Int8Array(),
   });

@@ -2,7 +2,7 @@
 // show that the adapters handle each answer, and not that a device gives it.
 import type { PurchaseOutcome } from '@photo-cleaner/core/ports';
 import { NOON } from '../../../../test/fakes/photos';
-import type { AlbumRecord, AssetRecord, FilesRecord } from '../../../modules/photo-engine/src/types';
+import type { AlbumRecord, AssetRecord, FaceRecord, FilesRecord } from '../../../modules/photo-engine/src/types';
 import type { Access } from '../../../src/platform/types';
 
 export interface Asset extends AssetRecord, FilesRecord {
@@ -10,6 +10,7 @@ export interface Asset extends AssetRecord, FilesRecord {
   contents: string[];
   /** Pictures of one scene are retakes. */
   scene: number;
+  faces: FaceRecord[];
   onDevice: 'everything' | 'thumbnail' | 'nothing';
   /** Whether limited access covers it. */
   isChosen: boolean;
@@ -36,6 +37,7 @@ export function anAsset(id: string, fields: Partial<Asset> = {}): Asset {
     header: null,
     contents: [id],
     scene: 1,
+    faces: [],
     onDevice: 'everything',
     isChosen: true,
     ...fields,

@@ -46,7 +46,12 @@ function measured(asset: Asset | undefined): MeasuringResult {
   if (!asset) return { measurements: null, failure: 'missing' };
   if (asset.onDevice === 'nothing') return { measurements: null, failure: 'noPreview' };
   if (phone.vision === 'fails') return { measurements: null, failure: 'vision' };
-  const seen = { pixels: pixelsOf(asset.scene), faces: [], salientBox: null, visionPrint: printOf(asset.scene) };
+  const seen = {
+    pixels: pixelsOf(asset.scene),
+    faces: asset.faces,
+    salientBox: null,
+    visionPrint: printOf(asset.scene),
+  };
   return { measurements: { ...seen, isFullPreview: asset.onDevice === 'everything' }, failure: null };
 }
 
