@@ -31,6 +31,11 @@ const config: ExpoConfig = {
           NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
           NSPrivacyAccessedAPITypeReasons: ['1C8F.1', 'CA92.1'],
         },
+        // It also clears its old files by their date.
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryFileTimestamp',
+          NSPrivacyAccessedAPITypeReasons: ['C617.1'],
+        },
       ],
     },
   },
@@ -46,6 +51,7 @@ const config: ExpoConfig = {
         preventAutomaticLimitedAccessAlert: true,
       },
     ],
+    './plugins/withShareExtensionDetails',
     [
       'expo-sharing',
       {

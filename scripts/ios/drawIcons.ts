@@ -1,6 +1,6 @@
 // Redraws app/assets: `npx tsx scripts/ios/drawIcons.ts`. The mark is the app's dial around one chosen photo.
 import { fileURLToPath } from 'node:url';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 const ACCENT = { light: '#0A5CCB', dark: '#6CB2FF' };
 const TICKS = 48;
@@ -25,12 +25,12 @@ function photo(ink: string, scale = 1): string {
   </g>`;
 }
 
-function canvas(...shapes: string[]): sharp.Sharp {
+function canvas(...shapes: string[]): Sharp {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-512 -512 1024 1024">${shapes.join('')}</svg>`;
   return sharp(Buffer.from(svg));
 }
 
-const mark = (ink: string): sharp.Sharp => canvas(dial(ink), photo(ink));
+const mark = (ink: string): Sharp => canvas(dial(ink), photo(ink));
 const tile = `<rect x="-512" y="-512" width="1024" height="1024" rx="230" fill="${ACCENT.light}"/>`;
 
 const pictures = {

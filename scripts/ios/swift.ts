@@ -53,7 +53,9 @@ export function readSwift(paths: readonly string[]): SwiftSources {
 
 /** Checks syntax alone, so it takes files that import Apple's frameworks. */
 export function parseSwift(sources: SwiftSources): void {
-  withSources(sources, (execute) => execute(['swiftc', '-frontend', '-parse', ...Object.keys(sources)]));
+  // The default style prints no error that lies at a file's very end.
+  const parse = ['swiftc', '-frontend', '-parse', '-diagnostic-style', 'llvm'];
+  withSources(sources, (execute) => execute([...parse, ...Object.keys(sources)]));
 }
 
 /** Compiles a program that needs at most Foundation, feeds it `input`, and returns what it printed. */
