@@ -17,9 +17,9 @@ const SHAKE: Kernel = { width: 31, height: 3, kernel: Array.from({ length: 93 },
 
 const OUTCOMES: Record<Take, (picture: Sharp) => Sharp> = {
   sharp: (picture) => picture,
-  soft: (picture) => picture.blur(1.6),
+  soft: (picture) => picture.blur(1.3),
   shaken: (picture) => picture.blur(5).convolve(SHAKE),
-  dark: (picture) => picture.linear(0.06, 1),
+  dark: (picture) => picture.linear(0.04, 0),
 };
 
 const FIVE_STARS = `<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">

@@ -1,9 +1,10 @@
 import type { OnProgress } from '@photo-cleaner/core/ports';
 import { messageOf } from '@photo-cleaner/core/work/errors';
-import { mkdir, mkdtemp, readdir, rename, rm, rmdir, utimes, writeFile } from 'node:fs/promises';
+import { mkdirSync, utimesSync, writeFileSync } from 'node:fs';
+import { mkdir, mkdtemp, readdir, rename, rm, rmdir } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { basename, dirname, join } from 'node:path';
-import pMap from 'p-map';
+import { pMapIterable } from 'p-map';
 import { everyday } from './albums/everyday';
 import { KYOTO } from './albums/kyoto';
 import { LISBON } from './albums/lisbon';
@@ -20,19 +21,16 @@ async function drawInto(folder: string, onProgress?: OnProgress): Promise<void> 
     () => screenshot(chat, '2024-08-23T12:47:05'),
   ];
   let done = 0;
-  await pMap(
-    pictures,
-    async (draw) => {
-      for (const file of await draw()) {
-        const path = join(folder, file.path);
-        await mkdir(dirname(path), { recursive: true });
-        await writeFile(path, file.bytes);
-        await utimes(path, new Date(file.savedAt), new Date(file.savedAt));
-      }
-      onProgress?.({ done: ++done, total: pictures.length });
-    },
-    { concurrency: availableParallelism() + 2 },
-  );
+  for await (const files of pMapIterable(pictures, (draw) => draw(), { concurrency: availableParallelism() * 2 })) {
+    for (const file of files) {
+      // Waiting for a thread that is free of drawing would take far longer than these calls do.
+      const path = join(folder, file.path);
+      mkdirSync(dirname(path), { recursive: true });
+      writeFileSync(path, file.bytes);
+      utimesSync(path, new Date(file.savedAt), new Date(file.savedAt));
+    }
+    onProgress?.({ done: ++done, total: pictures.length });
+  }
 }
 
 const namesIn = (folder: string): Promise<string[]> => readdir(folder).catch(() => []);

@@ -1,6 +1,6 @@
 import { stroller, templeStorey, torii } from '../art/buildings';
 import type { Canvas } from '../art/canvas';
-import { hills, rock, rolling, sky, water } from '../art/landscape';
+import { grass, hills, rock, rolling, sky, water } from '../art/landscape';
 import { AUTUMN, bough, firs, FOLIAGE, SPRIGS, SUMMER, tree, woods } from '../art/plants';
 import { along, box, line, many, mapleLeaf, oval, type Point, steps } from '../art/shapes';
 
@@ -100,7 +100,9 @@ export function lakeGate(c: Canvas): void {
   const shore = c.between(690, 740);
   const sun = sky(c, shore);
   hills(c, shore - c.between(130, 230), shore - 40);
+  firs(c, (x) => shore + 8 - 50 * (x / c.half) ** 2, 56, 0.12);
   c.at({ x: c.half * c.between(-0.1, 0.25), y: shore + 12, scale: c.between(0.62, 0.82) }, () => torii(c, 0));
   water(c, shore, 0.25, sun);
-  if (c.inTurn([false, true])) bough(c, 1, FOLIAGE.gold, SPRIGS.maple);
+  grass(c, (x) => 1180 - 190 * (x / c.half) ** 2, 40, [FOLIAGE.olive[0], FOLIAGE.gold[2]], 190);
+  bough(c, 1, c.inTurn([FOLIAGE.amber, FOLIAGE.gold, FOLIAGE.gold, FOLIAGE.crimson]), SPRIGS.maple);
 }
