@@ -14,11 +14,11 @@ const COPIED = {
 const ATTENTION_MESH = { packedIn: '@mediapipe/face_mesh/face_mesh_solution_packed_assets.data', bytes: 2_495_952 };
 
 // The mesh hands each eye to a small network of its own through operations that only MediaPipe has. LiteRT skips
-// those without an error, so the model is cut around them, at these tensors, and traceFace.ts joins the parts.
+// those without an error, so the model is cut around them, at these tensors, and traceEyes.ts joins the parts.
 const PARTS = {
   'mesh.tflite': { input: 0, outputs: [186, 710, 35] },
-  'leftEye.tflite': { input: 200, outputs: [700, 703] },
-  'rightEye.tflite': { input: 201, outputs: [704, 707] },
+  'leftEye.tflite': { input: 200, outputs: [700] },
+  'rightEye.tflite': { input: 201, outputs: [704] },
 };
 
 /** Field numbers in TensorFlow Lite's FlatBuffers schema. */

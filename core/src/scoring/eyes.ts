@@ -1,31 +1,54 @@
 import type { Face } from '../model/analysis';
-import type { FaceMeasurement, Point } from './faceMeasurement';
+import { lidLiftOf } from './eyelids';
+import type { FaceMeasurement } from './faceMeasurement';
+import { ramp } from './ramp';
 
-const LEAST_CONFIDENCE = 0.5;
-const MAIN_SHARE_OF_LARGEST = 0.5;
-const LEAST_WIDTH_IN_PIXELS = 48;
-const PROFILE_FROM_DEGREES = 45;
-const GAP = { shut: 0.06, open: 0.26 } as const;
+export const LEAST_CONFIDENCE = 0.5;
+const MAIN_FROM = { ofFrame: 0.04, ofLargest: 0.45 } as const;
+const PROFILE_FROM_DEGREES = 40;
+const SUNGLASSES_BELOW = 0.45;
+const BLURRED_BELOW = 0.3;
+const LEAST_PIXELS = { toSeeOpen: 32, toSeeClosed: 56 } as const;
+const LID_LIFT = { shut: 0.03, blink: 0.092, open: 0.15 } as const;
+const SCORE_AT_BLINK = 0.3;
 
-function lidGap(outline: readonly Point[]): number {
-  const width = Math.max(...outline.flatMap((a) => outline.map((b) => Math.hypot(a.x - b.x, a.y - b.y))));
-  const area = outline.reduce((sum, a, i) => sum + a.x * outline.at(i - 1)!.y - a.y * outline.at(i - 1)!.x, 0) / 2;
-  return (1.5 * Math.abs(area)) / width ** 2;
+function sizeOf({ box }: FaceMeasurement): number {
+  return Math.sqrt(box.width * box.height);
+}
+
+function isProfile({ yaw }: FaceMeasurement): boolean {
+  return Math.abs(yaw) >= PROFILE_FROM_DEGREES;
+}
+
+function isObscured({ visibility }: FaceMeasurement): boolean {
+  return visibility !== undefined && (visibility.light < SUNGLASSES_BELOW || visibility.detail < BLURRED_BELOW);
+}
+
+/** Largest first. */
+function mainFaces(faces: readonly FaceMeasurement[]): FaceMeasurement[] {
+  const sure = faces.filter(({ confidence }) => confidence >= LEAST_CONFIDENCE).sort((a, b) => sizeOf(b) - sizeOf(a));
+  return sure.filter((face) => sizeOf(face) >= Math.max(MAIN_FROM.ofFrame, MAIN_FROM.ofLargest * sizeOf(sure[0]!)));
 }
 
 function eyesOpenOf(face: FaceMeasurement): number | null {
-  if (face.eyes.length === 0 || face.widthInPixels < LEAST_WIDTH_IN_PIXELS) return null;
-  if (Math.abs(face.yaw) > PROFILE_FROM_DEGREES) return null;
-  const gap = Math.max(...face.eyes.map(({ outline }) => lidGap(outline)));
-  return Math.min(1, Math.max(0, (gap - GAP.shut) / (GAP.open - GAP.shut)));
+  const lift = lidLiftOf(face);
+  if (lift === null || isProfile(face) || isObscured(face)) return null;
+  const eyesOpen =
+    SCORE_AT_BLINK * ramp(lift, LID_LIFT.shut, LID_LIFT.blink) +
+    (1 - SCORE_AT_BLINK) * ramp(lift, LID_LIFT.blink, LID_LIFT.open);
+  // On a small face, narrow eyes melt into a line long before closed ones look open.
+  const leastPixels = eyesOpen === 1 ? LEAST_PIXELS.toSeeOpen : LEAST_PIXELS.toSeeClosed;
+  return face.widthInPixels >= leastPixels ? eyesOpen : null;
 }
 
+/** The main faces that are worth measuring again with more care. */
+export function doubtfulFaces(faces: readonly FaceMeasurement[]): FaceMeasurement[] {
+  return mainFaces(faces).filter((face) => !isProfile(face) && eyesOpenOf(face) !== 1);
+}
+
+/** The main faces, largest first, and the least open eyes among those that can be judged. */
 export function judgeFaces(measured: readonly FaceMeasurement[]): { eyesOpen: number | null; faces: Face[] } {
-  const sure = measured.filter(({ confidence }) => confidence >= LEAST_CONFIDENCE);
-  const largest = Math.max(...sure.map(({ box }) => box.width));
-  const faces = sure
-    .filter(({ box }) => box.width >= MAIN_SHARE_OF_LARGEST * largest)
-    .map((face) => ({ box: face.box, eyesOpen: eyesOpenOf(face) }));
+  const faces = mainFaces(measured).map((face) => ({ box: face.box, eyesOpen: eyesOpenOf(face) }));
   const known = faces.flatMap(({ eyesOpen }) => eyesOpen ?? []);
   return { eyesOpen: known.length > 0 ? Math.min(...known) : null, faces };
 }

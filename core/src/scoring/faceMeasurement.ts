@@ -11,6 +11,13 @@ export interface EyeMeasurement {
   outline: readonly Point[];
 }
 
+export interface EyeVisibility {
+  /** Brightness just under the better lit eye, as a share of the cheek's. */
+  light: number;
+  /** How abruptly brightness changes down across the lids: near 0 for a smear, about 1 for crisp lashes. */
+  detail: number;
+}
+
 /** What a platform reports of one face. Core alone judges it. */
 export interface FaceMeasurement {
   /** Brows to chin and cheek to cheek. It reaches past the frame where the face is cut off. */
@@ -25,4 +32,10 @@ export interface FaceMeasurement {
   pitch: number;
   /** Both eyes, or none where they were not traced. */
   eyes: readonly EyeMeasurement[];
+  /** Where it is not measured, the eyes are taken to be in plain sight. */
+  visibility?: EyeVisibility;
+}
+
+export function distanceBetween(a: Point, b: Point): number {
+  return Math.hypot(a.x - b.x, a.y - b.y);
 }

@@ -1,54 +1,55 @@
-import type { Point } from '@photo-cleaner/core/scoring/faceMeasurement';
+import { distanceBetween, type Point } from '@photo-cleaner/core/scoring/faceMeasurement';
 import type { RgbImage } from '../rgbImage';
 import { runModel } from './models';
-import { angleOf, pointIn, sample, type Region } from './region';
+import { angleOf, pointIn, regionAt } from './region';
+import { sample } from './sample';
 
-/** In the picture's pixels. */
+/** What may be a face, in the picture's pixels. */
 export interface Detection {
   centre: Point;
   size: number;
   /** Of the line through the eyes, in radians. */
   angle: number;
-  score: number;
+  logit: number;
 }
 
 const SIDE = 192;
 const ANCHORS_ACROSS = 48;
 const VALUES_PER_ANCHOR = 16;
-const LEAST_SCORE = 0.3;
+const VALUE_AT = { centre: 0, size: 2, leftEye: 4, rightEye: 6 } as const;
 
-/** Keeps the surest of the detections that fall on one face. */
-export function distinct(detections: readonly Detection[]): Detection[] {
-  const kept: Detection[] = [];
-  for (const next of detections.toSorted((a, b) => b.score - a.score)) {
-    const isKnown = kept.some(
-      ({ centre, size }) =>
-        Math.hypot(centre.x - next.centre.x, centre.y - next.centre.y) < Math.max(size, next.size) / 2,
-    );
-    if (!isKnown) kept.push(next);
-  }
-  return kept;
+// Checking a candidate costs half as much as the search. Scenery gives many faint small ones, and few large ones.
+const LEAST_LOGIT = { small: -0.5, large: -1.7 } as const;
+const LARGE_FROM = 0.11;
+
+export function isSameFace(a: Detection, b: Detection): boolean {
+  return distanceBetween(a.centre, b.centre) < Math.max(a.size, b.size) / 2;
 }
 
-/** What may be faces in a square region, surest first. */
-export async function detectFaces(image: RgbImage, square: Region): Promise<Detection[]> {
+/** Searches a square of the picture for faces down to about a twentieth of its side. Surest first. */
+export async function detectFaces(image: RgbImage, centre: Point, side: number): Promise<Detection[]> {
+  const square = regionAt(centre, side, side, 0);
   const input = sample(image, square, SIDE, 2 / 255);
-  for (let i = 0; i < input.length; i++) input[i]!--;
+  for (let i = 0; i < input.length; i++) input[i]! -= 1;
   const [shapes, logits] = await runModel<[Float32Array, Float32Array]>('detector', input);
-  const found: Detection[] = [];
-  logits.forEach((logit, anchor) => {
-    const score = 1 / (1 + Math.exp(-logit));
-    if (score < LEAST_SCORE) return;
-    const shape = shapes.subarray(anchor * VALUES_PER_ANCHOR);
+
+  const candidates: Detection[] = [];
+  for (let anchor = 0; anchor < logits.length; anchor++) {
+    const logit = logits[anchor]!;
+    if (logit < LEAST_LOGIT.large) continue;
+    const value = (at: number): number => shapes[anchor * VALUES_PER_ANCHOR + at]! / SIDE;
+    if (logit < LEAST_LOGIT.small && value(VALUE_AT.size) < LARGE_FROM) continue;
     const u = ((anchor % ANCHORS_ACROSS) + 0.5) / ANCHORS_ACROSS;
     const v = (Math.floor(anchor / ANCHORS_ACROSS) + 0.5) / ANCHORS_ACROSS;
-    const point = (at: number): Point => pointIn(square, u + shape[at]! / SIDE, v + shape[at + 1]! / SIDE);
-    found.push({
-      centre: point(0),
-      size: (shape[2]! / SIDE) * square.across.x,
-      angle: angleOf(point(4), point(6)),
-      score,
-    });
-  });
-  return distinct(found);
+    const point = (at: number): Point => pointIn(square, u + value(at), v + value(at + 1));
+    const angle = angleOf(point(VALUE_AT.leftEye), point(VALUE_AT.rightEye));
+    candidates.push({ centre: point(VALUE_AT.centre), size: value(VALUE_AT.size) * side, angle, logit });
+  }
+
+  const distinct: Detection[] = [];
+  for (const next of candidates.sort((a, b) => b.logit - a.logit)) {
+    // A nostril taken for a small face must not hide the face around it.
+    if (!distinct.some((known) => isSameFace(known, next) && next.size < 1.5 * known.size)) distinct.push(next);
+  }
+  return distinct;
 }

@@ -1,38 +1,58 @@
-import type { FaceMeasurement } from '@photo-cleaner/core/scoring/faceMeasurement';
+import { doubtfulFaces } from '@photo-cleaner/core/scoring/eyes';
+import type { FaceMeasurement, Point } from '@photo-cleaner/core/scoring/faceMeasurement';
+import { longerSideOf } from '../../images/size';
 import type { RgbImage } from '../rgbImage';
-import { detectFaces } from './detectFaces';
-import { regionAt, scaled } from './region';
-import { fitMesh, MARGIN, poseOf, regionAround, traceEyes } from './traceFace';
+import { findFaces, type FoundFace } from './findFaces';
+import { fitMesh, poseOf, regionAround } from './mesh';
+import { midpoint, mirrored, scaled, type Region } from './region';
+import { traceEyes, type Outlines } from './traceEyes';
+import { visibilityOf } from './visibility';
 
+type Tracing = Pick<FaceMeasurement, 'eyes' | 'visibility'>;
+
+/** The mesh sees a face at 128 pixels, so more would add nothing. */
+const FACE_PIXELS = { enough: 80, wanted: 128 } as const;
+const LARGEST_CLOSER_SIDE = 2048;
+const LEAST_LOGIT_TO_TRACE = 10;
+
+function tracingOf(image: RgbImage, outlines: Outlines): Tracing {
+  return { eyes: outlines.map((outline) => ({ outline })), visibility: visibilityOf(image, outlines) };
+}
+
+async function firstLook(image: RgbImage, { centre, size, mesh, confidence }: FoundFace): Promise<FaceMeasurement> {
+  const [width, height] = [size / image.width, size / image.height];
+  const box = { x: centre.x / image.width - width / 2, y: centre.y / image.height - height / 2, width, height };
+  return { box, widthInPixels: size, confidence, ...poseOf(mesh), ...tracingOf(image, await traceEyes(mesh)) };
+}
+
+/** In grey, where eye shadow looks less like an iris, and averaged with the mirror image, which errs differently. */
+async function carefulLook(image: RgbImage, region: Region): Promise<Tracing> {
+  const mesh = await fitMesh(image, region, 'grey');
+  if (mesh.logit < LEAST_LOGIT_TO_TRACE) return { eyes: [] };
+  const [left, right] = await traceEyes(mesh);
+  const [rightAgain, leftAgain] = await traceEyes(await fitMesh(image, mirrored(region), 'grey'));
+  const mean = (a: Point[], b: Point[]): Point[] => a.map((point, i) => midpoint(point, b[i]!));
+  return { ...poseOf(mesh), ...tracingOf(image, [mean(left, leftAgain), mean(right, rightAgain)]) };
+}
+
+/** `closer` decodes the photo again. It is asked at most once, for a small main face whose eyes are in doubt. */
 export async function measureFaces(
   preview: RgbImage,
   closer: (longerSide: number) => Promise<RgbImage>,
 ): Promise<FaceMeasurement[]> {
-  const { width, height } = preview;
-  const side = Math.max(width, height);
-  const faces = [];
-  for (const face of await detectFaces(preview, regionAt({ x: width / 2, y: height / 2 }, side, side, 0))) {
-    const mesh = await fitMesh(preview, regionAt(face.centre, MARGIN * face.size, MARGIN * face.size, face.angle));
-    if (mesh.logit > 0) faces.push({ ...face, region: regionAround(mesh) });
+  const found = await findFaces(preview);
+  const faces: FaceMeasurement[] = [];
+  for (const face of found) faces.push(await firstLook(preview, face));
+
+  const doubtful = doubtfulFaces(faces);
+  const smallest = Math.min(...doubtful.map(({ widthInPixels }) => widthInPixels));
+  const wantedSide = Math.round((longerSideOf(preview) * FACE_PIXELS.wanted) / smallest);
+  const image = smallest < FACE_PIXELS.enough ? await closer(Math.min(wantedSide, LARGEST_CLOSER_SIDE)) : preview;
+  const zoom = longerSideOf(image) / longerSideOf(preview);
+
+  for (const face of doubtful) {
+    const region = scaled(regionAround(found[faces.indexOf(face)]!.mesh), zoom);
+    Object.assign(face, await carefulLook(image, region), { widthInPixels: face.widthInPixels * zoom });
   }
-  const smallest = Math.min(...faces.map(({ size }) => size));
-  const image = smallest < 100 ? await closer(Math.min(2048, Math.round((side * 128) / smallest))) : preview;
-  const zoom = image.width / width;
-  const measured: FaceMeasurement[] = [];
-  for (const { centre, size, region } of faces) {
-    const mesh = await fitMesh(image, scaled(region, zoom));
-    measured.push({
-      box: {
-        x: (centre.x - size / 2) / width,
-        y: (centre.y - size / 2) / height,
-        width: size / width,
-        height: size / height,
-      },
-      widthInPixels: size * zoom,
-      confidence: 1 / (1 + Math.exp(10 - mesh.logit)),
-      ...poseOf(mesh),
-      eyes: (await traceEyes(mesh)).map(({ outline }) => ({ outline })),
-    });
-  }
-  return measured;
+  return faces;
 }
