@@ -41,5 +41,9 @@ async function glanceAt(image: OpenImage): Promise<PhotoScores | null> {
 
 export async function analyzeImage(image: OpenImage, look: Look): Promise<PhotoScores> {
   const glance = look === 'quick' ? await glanceAt(image) : null;
-  return glance ?? scoresOf(await image.decode(PREVIEW_SIDE), 'full', image.decode);
+  if (glance) return glance;
+  const preview = await image.decode(PREVIEW_SIDE);
+  // An old RAW file may hold only a postage stamp of its picture.
+  const isTooSmall = longerSideOf(preview) < Math.min(SMALLEST_GLANCE_SIDE, longerSideOf(image.size));
+  return scoresOf(preview, isTooSmall ? 'tooSmall' : 'full', image.decode);
 }

@@ -5,6 +5,7 @@ import { checkedByteSize } from './limits';
 import { openStandard } from './openStandard';
 import { openRaw } from './raw/openRaw';
 import type { Size } from './size';
+import { UnreadableImage } from './unreadableImage';
 
 export interface OpenImage {
   /** As displayed. */
@@ -15,6 +16,13 @@ export interface OpenImage {
   thumbnail?(longerSide: number): Promise<RgbImage | null>;
 }
 
+/** A scan of many pages must not be judged, and then deleted, by its first. */
+async function openSinglePicture(path: string): Promise<OpenImage> {
+  const image = await openStandard(path);
+  if (image.pages > 1) throw new UnreadableImage('The file holds several pages or frames, not one photo.');
+  return image;
+}
+
 /**
  * Reads only the header, and leaves nothing to close. It and what it returns reject with an `UnreadableImage`
  * where the file is at fault, and with the system's error where the disk is.
@@ -23,7 +31,7 @@ export async function openImage(file: ImageFile): Promise<OpenImage> {
   const byteSize = await checkedByteSize(file);
   switch (file.format) {
     case 'standard':
-      return openStandard(file.path);
+      return openSinglePicture(file.path);
     case 'heic':
       return openHeic(file.path);
     case 'raw':

@@ -19,11 +19,12 @@ export async function readHeader(path: string, embedded?: Buffer): Promise<Metad
 }
 
 /** Opens the file at `path`, or a picture that is `embedded` in it. */
-export async function openStandard(path: string, embedded?: Buffer): Promise<OpenImage> {
+export async function openStandard(path: string, embedded?: Buffer): Promise<OpenImage & { pages: number }> {
   const sharp = await loadSharp();
-  const { autoOrient: size } = await readHeader(path, embedded);
+  const { autoOrient: size, pages = 1 } = await readHeader(path, embedded);
   return {
     size,
+    pages,
     decode: (longerSide) =>
       decoding(path, () =>
         toRgb(sharp(embedded ?? path, READING).resize({ ...fitted(size, longerSide), fit: 'fill' })),

@@ -22,6 +22,14 @@ describe('a photo', () => {
     expect(quartersIn(await decoded(await picture.toBuffer()))).toBe(UPRIGHT);
   });
 
+  it.each(['tiff', 'webp'] as const)('is not what a %s of several pages is taken for', async (format) => {
+    const pages = await Promise.all([quarters(), quarters().negate()].map((page) => page.png().toBuffer()));
+    const file = await sharp(pages, { join: { animated: true } })
+      .toFormat(format)
+      .toBuffer();
+    await expect(decoded(file)).rejects.toThrow('several pages');
+  });
+
   it('keeps its colours as CMYK, as nearly as inks can', async () => {
     expect(quartersIn(await decoded(await quarters().toColourspace('cmyk').jpeg().toBuffer()), 60)).toBe(UPRIGHT);
   });

@@ -1,4 +1,4 @@
-import { open } from 'node:fs/promises';
+import { readRange } from '../../library/metadata/readRange';
 import { checkPixels } from '../limits';
 import type { OpenImage } from '../openImage';
 import { openStandard } from '../openStandard';
@@ -13,20 +13,10 @@ const HEAD_BYTES = 2 ** 18;
 const AMPLE_PREVIEW_SIDE = 1400;
 const MOST_JPEG_BYTES_A_PIXEL = 2;
 
-async function readPart(path: string, start: number, end: number): Promise<Buffer> {
-  const file = await open(path);
-  try {
-    const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(end - start), 0, end - start, start);
-    return buffer.subarray(0, bytesRead);
-  } finally {
-    await file.close();
-  }
-}
-
 /** Most cameras put a large preview near the start, which spares reading the sensor data. */
 async function survey(path: string, byteSize: number): Promise<{ header: RawHeader | null; jpeg?: EmbeddedJpeg }> {
   for (let length = HEAD_BYTES; ; length *= 8) {
-    const head = await readPart(path, 0, Math.min(length, byteSize));
+    const head = await readRange(path, 0, Math.min(length, byteSize));
     const jpeg = largestOf(embeddedJpegsIn(head));
     const isAmple = jpeg && longerSideOf(jpeg) >= AMPLE_PREVIEW_SIDE;
     if (isAmple || length >= byteSize) return { header: rawHeaderIn(head), jpeg };
@@ -47,7 +37,7 @@ export async function openRaw(path: string, byteSize: number): Promise<OpenImage
   checkPixels(jpeg);
 
   const openPreview = async (length: number): Promise<OpenImage> => {
-    const bytes = await readPart(path, jpeg.start, Math.min(jpeg.start + length, byteSize));
+    const bytes = await readRange(path, jpeg.start, Math.min(length, byteSize - jpeg.start));
     return openStandard(
       path,
       header ? withExif(bytes, { [TAG.orientation]: { shorts: [header.orientation] } }) : bytes,
