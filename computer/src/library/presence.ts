@@ -55,7 +55,9 @@ export function presenceOf(root: string, storage: Storage): Presence {
       const mounted = folders.filter(({ path, device }) => device !== null && device !== devices.get(folderOf(path)));
       const before = await seen();
       const mountPoints = [...new Set([...before.mountPoints, '', ...mounted.map(({ path }) => path)])];
-      if (mountPoints.length > before.mountPoints.length) await stored.put('seen', { ...before, mountPoints });
+      if (mountPoints.length === before.mountPoints.length) return;
+      // A full disk is a reason to clean up, so it must not stop the scan. The next listing tries again.
+      await stored.put('seen', { ...before, mountPoints }).catch(() => {});
     },
 
     async noteDeleting() {
