@@ -3,7 +3,7 @@ import { distanceBetween, type FaceMeasurement, type Point } from './faceMeasure
 
 /** The middle of a lid lies in front of the eye's corners, by this share of its width, so a nod seems to lower it. */
 const LID_BULGE = 0.07;
-const LIFT_PER_GAP = 0.5;
+const LIFT_PER_GAP = 0.4;
 
 /** The two points farthest apart, left one first. */
 function cornersOf(outline: readonly Point[]): [Point, Point] {
@@ -41,6 +41,7 @@ function shapeOf(outline: readonly Point[]): { width: number; upper: number; low
  * the upper lid, while a smile or bright sun raises the lower one, so the gap between the lids cannot tell them apart.
  */
 export function lidLiftOf({ eyes, pitch }: FaceMeasurement): number | null {
+  if (eyes.some(({ outline }) => outline.length === 0)) return null;
   const hiddenByNod = LID_BULGE * Math.sin((pitch * Math.PI) / 180);
   const readings = eyes.map(({ outline }) => {
     const { width, upper, lower } = shapeOf(outline);

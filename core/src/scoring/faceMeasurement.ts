@@ -14,7 +14,7 @@ export interface EyeMeasurement {
 export interface EyeVisibility {
   /** Brightness just under the better lit eye, as a share of the cheek's. */
   light: number;
-  /** How abruptly brightness changes down across the lids: near 0 for a smear, about 1 for crisp lashes. */
+  /** How abruptly brightness changes around the eyes, in the softer direction: 0.2 for a smear, 0.7 when crisp. */
   detail: number;
 }
 

@@ -19,8 +19,11 @@ const VALUES_PER_ANCHOR = 16;
 const VALUE_AT = { centre: 0, size: 2, leftEye: 4, rightEye: 6 } as const;
 
 // Checking a candidate costs half as much as the search. Scenery gives many faint small ones, and few large ones.
-const LEAST_LOGIT = { small: -0.5, large: -1.7 } as const;
-const LARGE_FROM = 0.11;
+const LEAST_LOGIT = { small: -0.5, large: -2 } as const;
+const LARGE_FROM = 0.1;
+
+// The detector draws its box too tight where it is unsure.
+const FAINT_GROWTH = 1.25;
 
 export function isSameFace(a: Detection, b: Detection): boolean {
   return distanceBetween(a.centre, b.centre) < Math.max(a.size, b.size) / 2;
@@ -43,7 +46,8 @@ export async function detectFaces(image: RgbImage, centre: Point, side: number):
     const v = (Math.floor(anchor / ANCHORS_ACROSS) + 0.5) / ANCHORS_ACROSS;
     const point = (at: number): Point => pointIn(square, u + value(at), v + value(at + 1));
     const angle = angleOf(point(VALUE_AT.leftEye), point(VALUE_AT.rightEye));
-    candidates.push({ centre: point(VALUE_AT.centre), size: value(VALUE_AT.size) * side, angle, logit });
+    const size = value(VALUE_AT.size) * side * (logit < LEAST_LOGIT.small ? FAINT_GROWTH : 1);
+    candidates.push({ centre: point(VALUE_AT.centre), size, angle, logit });
   }
 
   const distinct: Detection[] = [];

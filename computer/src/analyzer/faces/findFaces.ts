@@ -16,9 +16,9 @@ const MOST_CANDIDATES = 40;
 const GROUP_FACES_BELOW = 0.12;
 const HALF_WITH_OVERLAP = 0.56;
 
-/** The mesh gives real faces a logit of 15 to 35, and flowerpots up to 10. The detector speaks up for profiles. */
+/** The mesh gives real faces a logit of 15 to 35, and little else over 12. The detector speaks up for profiles. */
 function confidenceOf(detection: Detection, mesh: Mesh): number {
-  return 1 / (1 + Math.exp(9 - mesh.logit - 3 * detection.logit));
+  return 1 / (1 + Math.exp(13 - mesh.logit - 5 * Math.max(0, detection.logit)));
 }
 
 /** The left and right of the frame, at the height of the faces found so far. */

@@ -8,14 +8,12 @@ import { midpoint, mirrored, scaled, type Region } from './region';
 import { traceEyes, type Outlines } from './traceEyes';
 import { visibilityOf } from './visibility';
 
-type Tracing = Pick<FaceMeasurement, 'eyes' | 'visibility'>;
-
 /** The mesh sees a face at 128 pixels, so more would add nothing. */
 const FACE_PIXELS = { enough: 80, wanted: 128 } as const;
 const LARGEST_CLOSER_SIDE = 2048;
 const LEAST_LOGIT_TO_TRACE = 10;
 
-function tracingOf(image: RgbImage, outlines: Outlines): Tracing {
+function tracingOf(image: RgbImage, outlines: Outlines): Pick<FaceMeasurement, 'eyes' | 'visibility'> {
   return { eyes: outlines.map((outline) => ({ outline })), visibility: visibilityOf(image, outlines) };
 }
 
@@ -26,7 +24,7 @@ async function firstLook(image: RgbImage, { centre, size, mesh, confidence }: Fo
 }
 
 /** In grey, where eye shadow looks less like an iris, and averaged with the mirror image, which errs differently. */
-async function carefulLook(image: RgbImage, region: Region): Promise<Tracing> {
+async function carefulLook(image: RgbImage, region: Region): Promise<Partial<FaceMeasurement>> {
   const mesh = await fitMesh(image, region, 'grey');
   if (mesh.logit < LEAST_LOGIT_TO_TRACE) return { eyes: [] };
   const [left, right] = await traceEyes(mesh);

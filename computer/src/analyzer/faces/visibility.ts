@@ -7,7 +7,7 @@ import type { Outlines } from './traceEyes';
 
 /** Of a level square whose middle row runs from one outer eye corner to the other. */
 const SIDE = 32;
-const ROWS = { eyes: [11, 21], underEyes: [18, 20], cheeks: [26, 30] } as const;
+const ROWS = { eyesAndNose: [11, 31], underEyes: [18, 20], cheeks: [26, 30] } as const;
 const COLUMNS = { left: [1, 9], right: [23, 31], both: [1, 31] } as const;
 const BLACK_LEVEL = 5;
 
@@ -32,7 +32,7 @@ export function visibilityOf(image: RgbImage, [left, right]: Outlines): EyeVisib
   const lightIn = (columns: Span): number =>
     brightness(cellsIn(ROWS.underEyes, columns)) / brightness(cellsIn(ROWS.cheeks, columns));
 
-  const band = cellsIn(ROWS.eyes, COLUMNS.both);
+  const band = cellsIn(ROWS.eyesAndNose, COLUMNS.both);
   const detailAlong = (step: number): number => {
     const bends = sumOf(band, (cell) => (at(cell - step) + at(cell + step) - 2 * at(cell)) ** 2);
     const slopes = sumOf(band, (cell) => (at(cell - step) - at(cell + step)) ** 2 + 1);
@@ -41,6 +41,7 @@ export function visibilityOf(image: RgbImage, [left, right]: Outlines): EyeVisib
 
   return {
     light: Math.max(lightIn(COLUMNS.left), lightIn(COLUMNS.right)),
-    detail: detailAlong(SIDE),
+    // A sideways shake leaves the lids crisp, and smears each iris into what looks like lashes.
+    detail: Math.min(detailAlong(1), detailAlong(SIDE)),
   };
 }
