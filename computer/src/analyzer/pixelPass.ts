@@ -1,55 +1,126 @@
-import { THUMBNAIL_SIDE, type PixelMeasurements } from '@photo-cleaner/core/scoring/measurements';
+// PixelPass.swift is this file's twin. Both use whole numbers alone, so that they agree exactly.
+import { STEPS, THUMBNAIL_SIDE, TONES, type PixelMeasurements } from '@photo-cleaner/core/scoring/measurements';
 import type { RgbImage } from './rgbImage';
 
-/** The longer side of the preview that the pass wants. */
-export const PREVIEW_SIDE = 512;
-const TILE = 32;
+export { PREVIEW_SIDE } from '@photo-cleaner/core/scoring/measurements';
+
+const TILES_ALONG = 16;
+const LONGEST_STEP = 2;
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+interface GreyImage extends Size {
+  greys: Uint8Array;
+}
+
+interface Cell {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+type Grid = Pick<PixelMeasurements, 'columns' | 'rows'>;
+type Tones = Pick<PixelMeasurements, 'histogram' | 'darkest' | 'medians' | 'brightest'>;
 
 export function measurePixels(preview: RgbImage): PixelMeasurements {
-  const { data, width, height } = preview;
-  const grey = new Uint8Array(width * height);
-  for (let i = 0; i < grey.length; i++) {
-    grey[i] = (77 * data[3 * i]! + 150 * data[3 * i + 1]! + 29 * data[3 * i + 2]! + 128) >> 8;
-  }
-  const slopes: number[] = [];
-  const bends: number[] = [];
-  for (let top = 1; top + TILE < height; top += TILE) {
-    for (let left = 1; left + TILE < width; left += TILE) {
-      for (const step of [1, width + 1, width, width - 1]) {
-        let slope = 0;
-        let bend = 0;
-        for (let y = top; y < top + TILE; y++) {
-          for (let i = y * width + left, end = i + TILE; i < end; i++) {
-            slope += (grey[i - step]! - grey[i + step]!) ** 2;
-            bend += (grey[i - step]! + grey[i + step]! - 2 * grey[i]!) ** 2;
-          }
-        }
-        slopes.push(slope / TILE ** 2);
-        bends.push(bend / TILE ** 2);
-      }
+  const longerSide = Math.max(preview.width, preview.height);
+  const tilesIn = (length: number): number => Math.max(1, Math.round((TILES_ALONG * length) / longerSide));
+  const grid = { columns: tilesIn(preview.width), rows: tilesIn(preview.height) };
+  const tiles = cellsOf(preview, grid);
+  const grey = greyOf(preview);
+  return { thumbnail: thumbnailOf(preview), longerSide, ...grid, ...tonesOf(grey, tiles), ...edgesOf(grey, tiles) };
+}
+
+/** Every cell holds a pixel, however small the picture. */
+function cellsOf({ width, height }: Size, { columns, rows }: Grid): Cell[] {
+  const cells: Cell[] = [];
+  for (let row = 0; row < rows; row++) {
+    const top = Math.floor((row * height) / rows);
+    const bottom = Math.max(top + 1, Math.floor(((row + 1) * height) / rows));
+    for (let column = 0; column < columns; column++) {
+      const left = Math.floor((column * width) / columns);
+      cells.push({ left, right: Math.max(left + 1, Math.floor(((column + 1) * width) / columns)), top, bottom });
     }
   }
-  return { thumbnail: thumbnailOf(preview), slopes, bends };
+  return cells;
 }
 
-/** The pixels under one of the thumbnail's rows or columns: at least one, however small the preview. */
-function spanOf(cell: number, length: number): [number, number] {
-  const start = Math.floor((cell * length) / THUMBNAIL_SIDE);
-  return [start, Math.max(start + 1, Math.floor(((cell + 1) * length) / THUMBNAIL_SIDE))];
-}
-
-function thumbnailOf({ data, width, height }: RgbImage): Uint8Array {
-  const thumbnail = new Uint8Array(THUMBNAIL_SIDE * THUMBNAIL_SIDE * 3);
-  for (let cell = 0; cell < THUMBNAIL_SIDE * THUMBNAIL_SIDE; cell++) {
-    const [left, right] = spanOf(cell % THUMBNAIL_SIDE, width);
-    const [top, bottom] = spanOf(Math.floor(cell / THUMBNAIL_SIDE), height);
+function thumbnailOf(preview: RgbImage): Uint8Array {
+  const { data, width } = preview;
+  const thumbnail = new Uint8Array(3 * THUMBNAIL_SIDE * THUMBNAIL_SIDE);
+  cellsOf(preview, { columns: THUMBNAIL_SIDE, rows: THUMBNAIL_SIDE }).forEach(({ left, right, top, bottom }, cell) => {
     for (let channel = 0; channel < 3; channel++) {
       let sum = 0;
       for (let y = top; y < bottom; y++) {
-        for (let x = left; x < right; x++) sum += data[(y * width + x) * 3 + channel]!;
+        for (let i = 3 * (y * width + left) + channel, end = 3 * (y * width + right); i < end; i += 3) sum += data[i]!;
       }
-      thumbnail[cell * 3 + channel] = Math.round(sum / ((right - left) * (bottom - top)));
+      thumbnail[3 * cell + channel] = Math.round(sum / ((right - left) * (bottom - top)));
+    }
+  });
+  return thumbnail;
+}
+
+function greyOf({ data, width, height }: RgbImage): GreyImage {
+  const greys = new Uint8Array(width * height);
+  for (let i = 0; i < greys.length; i++) {
+    greys[i] = (77 * data[3 * i]! + 150 * data[3 * i + 1]! + 29 * data[3 * i + 2]! + 128) >> 8;
+  }
+  return { greys, width, height };
+}
+
+function tonesOf({ greys, width }: GreyImage, tiles: Cell[]): Tones {
+  const histogram = new Uint32Array(TONES);
+  const darkest: number[] = [];
+  const medians: number[] = [];
+  const brightest: number[] = [];
+  const counts = new Int32Array(256);
+  const greyAtRank = (rank: number): number => {
+    let grey = 0;
+    for (let passed = counts[0]!; passed <= rank; passed += counts[grey]!) grey++;
+    return grey;
+  };
+  for (const { left, right, top, bottom } of tiles) {
+    counts.fill(0);
+    for (let y = top; y < bottom; y++) {
+      for (let i = y * width + left, end = y * width + right; i < end; i++) counts[greys[i]!]!++;
+    }
+    for (let grey = 0; grey < 256; grey++) histogram[(grey * TONES) >> 8]! += counts[grey]!;
+    const area = (right - left) * (bottom - top);
+    darkest.push(greyAtRank(0));
+    medians.push(greyAtRank(area >> 1));
+    brightest.push(greyAtRank(area - 1));
+  }
+  return { histogram, darkest, medians, brightest };
+}
+
+function edgesOf({ greys, width, height }: GreyImage, tiles: Cell[]): Pick<PixelMeasurements, 'slopes' | 'bends'> {
+  const slopes: number[] = [];
+  const bends: number[] = [];
+  const steps = STEPS.map(([right, down]) => down * width + right);
+  for (const tile of tiles) {
+    const [left, right] = [Math.max(tile.left, LONGEST_STEP), Math.min(tile.right, width - LONGEST_STEP)];
+    const [top, bottom] = [Math.max(tile.top, LONGEST_STEP), Math.min(tile.bottom, height - LONGEST_STEP)];
+    for (const step of steps) {
+      let steepest = 0;
+      let mostBent = 0;
+      for (let y = top; y < bottom; y++) {
+        // A chessboard's half of the pixels judges as well as all of them.
+        for (let i = y * width + left + (y & 1), end = y * width + right; i < end; i += 2) {
+          const a = greys[i - step]!;
+          const b = greys[i + step]!;
+          const slope = Math.abs(a - b);
+          const bend = Math.abs(a + b - 2 * greys[i]!);
+          if (slope > steepest) steepest = slope;
+          if (bend > mostBent) mostBent = bend;
+        }
+      }
+      slopes.push(steepest);
+      bends.push(mostBent);
     }
   }
-  return thumbnail;
+  return { slopes, bends };
 }

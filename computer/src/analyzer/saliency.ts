@@ -1,19 +1,50 @@
 import type { Box } from '@photo-cleaner/core/model/analysis';
-import { THUMBNAIL_SIDE, type PixelMeasurements } from '@photo-cleaner/core/scoring/measurements';
+import { THUMBNAIL_SIDE as SIDE, type PixelMeasurements } from '@photo-cleaner/core/scoring/measurements';
+import { ramp } from '@photo-cleaner/core/scoring/ramp';
 import { sumOf } from '@photo-cleaner/core/work/collections';
 
-const CELLS = Array.from({ length: THUMBNAIL_SIDE * THUMBNAIL_SIDE }, (_, cell) => cell);
-const STANDS_OUT = 60;
+const CELLS = Array.from({ length: SIDE * SIDE }, (_, cell) => ({
+  at: 3 * cell,
+  x: cell % SIDE,
+  y: Math.floor(cell / SIDE),
+}));
+const BORDER = CELLS.filter(({ x, y }) => (x % (SIDE - 1) === 0 || y % (SIDE - 1) === 0) && (x + y) % 2 === 0);
 
-/** The box around the cells whose colour is far from the frame's mean. */
+const ALIKE_WITHIN = 60;
+/** A subject that touches the edge colours some of the border too, but less of it than a background does. */
+const SHARE_OF_BORDER = { subject: 0.08, background: 0.16 } as const;
+const SMALLEST_SUBJECT = 0.01;
+
+/** The box around the colours that are rare along the frame's border, or null where nothing stands out. */
 export function salientBoxOf({ thumbnail }: PixelMeasurements): Box | null {
-  const mean = [0, 1, 2].map((channel) => sumOf(CELLS, (cell) => thumbnail[cell * 3 + channel]!) / CELLS.length);
-  const salient = CELLS.filter(
-    (cell) => Math.hypot(...mean.map((value, channel) => thumbnail[cell * 3 + channel]! - value)) > STANDS_OUT,
-  );
-  if (salient.length === 0) return null;
-  const xs = salient.map((cell) => (cell % THUMBNAIL_SIDE) / THUMBNAIL_SIDE);
-  const ys = salient.map((cell) => Math.floor(cell / THUMBNAIL_SIDE) / THUMBNAIL_SIDE);
-  const [x, y] = [Math.min(...xs), Math.min(...ys)];
-  return { x, y, width: Math.max(...xs) - x + 1 / THUMBNAIL_SIDE, height: Math.max(...ys) - y + 1 / THUMBNAIL_SIDE };
+  const salient = CELLS.map(({ at, x, y }) => {
+    return {
+      x,
+      y,
+      weight: ramp(shareOfBorderLike(at, thumbnail), SHARE_OF_BORDER.background, SHARE_OF_BORDER.subject),
+    };
+  }).filter(({ weight }) => weight > 0);
+  const total = sumOf(salient, ({ weight }) => weight);
+  if (total < SMALLEST_SUBJECT * CELLS.length) return null;
+
+  // Mean and spread move little between two tries at a shot, where the outermost cells would jump.
+  const spanAlong = (axis: 'x' | 'y'): [start: number, length: number] => {
+    const mean = sumOf(salient, (cell) => cell.weight * cell[axis]) / total;
+    const reach = 0.5 + 2 * Math.sqrt(sumOf(salient, (cell) => cell.weight * (cell[axis] - mean) ** 2) / total);
+    const start = ramp(mean + 0.5 - reach, 0, SIDE);
+    return [start, ramp(mean + 0.5 + reach, 0, SIDE) - start];
+  };
+  const [[x, width], [y, height]] = [spanAlong('x'), spanAlong('y')];
+  return { x, y, width, height };
+}
+
+function shareOfBorderLike(at: number, colours: ArrayLike<number>): number {
+  let alike = 0;
+  for (const border of BORDER) {
+    const red = colours[at]! - colours[border.at]!;
+    const green = colours[at + 1]! - colours[border.at + 1]!;
+    const blue = colours[at + 2]! - colours[border.at + 2]!;
+    alike += Number(red * red + green * green + blue * blue < ALIKE_WITHIN * ALIKE_WITHIN);
+  }
+  return alike / BORDER.length;
 }
