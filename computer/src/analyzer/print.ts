@@ -1,17 +1,18 @@
-import { toPrint } from '@photo-cleaner/core/likeness/distance';
+import { printFrom } from '@photo-cleaner/core/likeness/distance';
+import { toSquare } from '@photo-cleaner/core/likeness/pixels';
+import { FEATURE_SIDE, outlineOf, paletteOf, textureOf } from './printFeatures';
 import type { RgbImage } from './rgbImage';
 
-const SIDE = 4;
+/** Brings a typical retake to about 0.35, and unrelated scenes to 0.7 or more. */
+const SCALE = 0.6;
+
+/** A colour photo fills about 1,200 bins of the palette, and a black and white one 60. */
+const PLAINNESS = { perBin: 50, most: 0.5 };
 
 export function printOf({ data, width, height }: RgbImage): Int8Array {
-  const layout = new Float32Array(SIDE * SIDE * 3);
-  const samples = 16 * SIDE;
-  for (let y = 0; y < samples; y++) {
-    for (let x = 0; x < samples; x++) {
-      const at = 3 * (Math.floor((y * height) / samples) * width + Math.floor((x * width) / samples));
-      const cell = 3 * ((y >> 4) * SIDE + (x >> 4));
-      for (let channel = 0; channel < 3; channel++) layout[cell + channel]! += (data[at + channel]! / 255 - 0.5) / 256;
-    }
-  }
-  return toPrint(layout);
+  const square = toSquare(data, width, height, FEATURE_SIDE);
+  const palette = paletteOf(square);
+  const filledBins = palette.reduce((sum, value) => sum + value) ** 2;
+  const plainness = Math.min(PLAINNESS.most, PLAINNESS.perBin / filledBins);
+  return printFrom([palette, outlineOf(square), textureOf(square)], { scale: SCALE, plainness });
 }

@@ -1,4 +1,6 @@
+import type { JudgedPhoto } from '../model/analysis';
 import { compareText, hasSubtype, type PhotoRef } from '../model/photo';
+import { each, sorted, type Work } from '../work/slices';
 import { clockSecondOf, subSecondsOf } from './captureTime';
 import { formatOf } from './fileFormat';
 
@@ -26,10 +28,21 @@ export function copyAdvantage(a: PhotoRef, b: PhotoRef): CopyAdvantage {
   return GROUNDS.find((ground) => ground.of(a) > ground.of(b))?.name ?? 'name';
 }
 
-export function byWhatTheyCarry(a: PhotoRef, b: PhotoRef): number {
-  for (const ground of GROUNDS) {
-    const gap = ground.of(b) - ground.of(a);
-    if (gap !== 0) return gap;
+interface Weighed {
+  judged: JudgedPhoto;
+  amounts: readonly number[];
+}
+
+function mostFirst(a: Weighed, b: Weighed): number {
+  for (let i = 0; i < GROUNDS.length; i++) {
+    if (a.amounts[i] !== b.amounts[i]) return b.amounts[i]! - a.amounts[i]!;
   }
-  return compareText(a.fileName, b.fileName) || compareText(a.assetId, b.assetId);
+  const [first, second] = [a.judged.photo, b.judged.photo];
+  return compareText(first.fileName, second.fileName) || compareText(first.assetId, second.assetId);
+}
+
+export function* rankedByWhatTheyCarry(photos: readonly JudgedPhoto[]): Work<JudgedPhoto[]> {
+  const weighed: Weighed[] = [];
+  yield* each(photos, (judged) => weighed.push({ judged, amounts: GROUNDS.map(({ of }) => of(judged.photo)) }));
+  return (yield* sorted(weighed, mostFirst)).map(({ judged }) => judged);
 }

@@ -1,4 +1,4 @@
-import { showSamePicture } from '../likeness/samePicture';
+import { resavingError } from '../likeness/resavingError';
 import type { JudgedPhoto, PhotoAnalysis } from '../model/analysis';
 import { hasSubtype, type PhotoRef } from '../model/photo';
 import { haveDifferentCaptureTimes, subSecondsOf } from './captureTime';
@@ -44,14 +44,18 @@ export function areSeparateCaptures(a: PhotoRef, b: PhotoRef): boolean {
   return (a.burstId !== null && b.burstId !== null) || haveDifferentCaptureTimes(a, b);
 }
 
-/** Whether one is the other resized, recompressed, converted or with other metadata. */
-export function areResavedCopies(a: JudgedPhoto, b: JudgedPhoto): boolean {
-  return (
-    !areSeparateCaptures(a.photo, b.photo) &&
-    haveSameShape(a.photo, b.photo) &&
-    isToldByItsLook(a) &&
-    isToldByItsLook(b) &&
-    !mayBeTwoFrames(a, b) &&
-    showSamePicture(a.analysis.signature, b.analysis.signature)
+/** How far apart two files are that could be one picture, resized, recompressed or converted. Otherwise infinity. */
+export function copyError(a: JudgedPhoto, b: JudgedPhoto): number {
+  if (areSeparateCaptures(a.photo, b.photo) || !haveSameShape(a.photo, b.photo)) return Infinity;
+  if (!isToldByItsLook(a) || !isToldByItsLook(b) || mayBeTwoFrames(a, b)) return Infinity;
+  return resavingError(
+    a.analysis.signature,
+    b.analysis.signature,
+    a.photo.width === b.photo.width ? 'sameSize' : 'resized',
   );
+}
+
+/** What holds between an original and each copy of it that is not the same bytes. */
+export function areResavedCopies(a: JudgedPhoto, b: JudgedPhoto): boolean {
+  return copyError(a, b) < Infinity;
 }

@@ -1,4 +1,4 @@
-import { QUARTER_TOLERANCE } from '../likeness/samePicture';
+import { QUARTER_TOLERANCE } from '../likeness/resavingError';
 import { QUARTERS } from '../likeness/signature';
 import type { JudgedPhoto } from '../model/analysis';
 import { secondInQuarterHour } from './captureTime';

@@ -1,4 +1,6 @@
 import type { Distance } from '../ports';
+import { alignmentOf, CHANCE_ALIGNMENT, mayLineUp } from './alignment';
+import { SKETCH_LENGTH, sketchOf } from './sketch';
 
 export const NEAR_DISTANCE = 0.35;
 
@@ -14,15 +16,55 @@ export function toPrint(values: ArrayLike<number>): Int8Array {
   return print;
 }
 
-/** A cheap estimate from the leading numbers: about 0.35 or less for retakes, 0.7 or more for unrelated scenes. */
-export function printDistance(a: Int8Array, b: Int8Array): number {
-  const length = Math.min(LEADING_LENGTH, a.length, b.length);
+/**
+ * A sketch of the features, whose distances are theirs times `scale`, followed by `plainness`: how far apart
+ * photos may really be that have so little colour that their features are bound to agree.
+ */
+export function printFrom(
+  features: readonly Float32Array[],
+  { scale, plainness }: { scale: number; plainness: number },
+): Int8Array {
+  const stretch = scale * Math.sqrt(SKETCH_LENGTH / LEADING_LENGTH);
+  return toPrint([...sketchOf(features).map((value) => value * stretch), plainness]);
+}
+
+function distanceOver(length: number, a: Int8Array, b: Int8Array): number {
+  const end = Math.min(length, a.length, b.length);
   let sum = 0;
-  for (let i = 0; i < length; i++) {
+  for (let i = 0; i < end; i++) {
     const gap = a[i]! - b[i]!;
     sum += gap * gap;
   }
-  return Math.sqrt(sum) / STEPS_PER_UNIT;
+  return Math.sqrt((sum * LEADING_LENGTH) / Math.max(end, LEADING_LENGTH)) / STEPS_PER_UNIT;
 }
 
-export const distance: Distance = (a, b) => printDistance(a.featurePrint, b.featurePrint);
+/** A cheap estimate from the leading numbers: about 0.35 for retakes, 0.7 or more for unrelated scenes. */
+export function printDistance(a: Int8Array, b: Int8Array): number {
+  return distanceOver(LEADING_LENGTH, a, b);
+}
+
+/** The same distance, more exactly. */
+export function wholePrintDistance(a: Int8Array, b: Int8Array): number {
+  return distanceOver(SKETCH_LENGTH, a, b);
+}
+
+/** The more two prints differ, the better the pictures must line up. Past the bend, a change of light explains the gap. */
+const NEEDED = { bendGap: 0.53, atBend: 9.1, slopeBelow: 13, slopeAbove: 4.4 };
+const WORTH_ALIGNING_BELOW = 0.6;
+
+function alignmentNeeded(gap: number): number {
+  const slope = gap < NEEDED.bendGap ? NEEDED.slopeBelow : NEEDED.slopeAbove;
+  return Math.max(CHANCE_ALIGNMENT, NEEDED.atBend + slope * Math.log(gap / NEEDED.bendGap));
+}
+
+const plainnessOf = (print: Int8Array): number => (print[SKETCH_LENGTH] ?? 0) / STEPS_PER_UNIT;
+
+/** The distance between the prints, moved across `NEAR_DISTANCE` where the way that the pictures line up says so. */
+export const distance: Distance = (a, b) => {
+  const estimate = printDistance(a.featurePrint, b.featurePrint);
+  if (estimate >= WORTH_ALIGNING_BELOW && !mayLineUp(a.signature, b.signature)) return estimate;
+  const gap = wholePrintDistance(a.featurePrint, b.featurePrint);
+  const needed = alignmentNeeded(Math.sqrt(gap * gap + plainnessOf(a.featurePrint) * plainnessOf(b.featurePrint)));
+  const alignment = alignmentOf(a.signature, b.signature);
+  return alignment > needed ? Math.min(gap, (NEAR_DISTANCE * needed) / alignment) : Math.max(gap, NEAR_DISTANCE);
+};

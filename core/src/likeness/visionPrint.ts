@@ -1,14 +1,27 @@
 import type { Distance } from '../ports';
-import { printDistance, toPrint } from './distance';
+import { alignmentOf, CHANCE_ALIGNMENT } from './alignment';
+import { NEAR_DISTANCE, printDistance, printFrom, wholePrintDistance } from './distance';
 
-const LENGTH = 64;
+/** Beyond this, the estimate is not wrong enough to hide a retake. */
+const WORTH_ALIGNING_BELOW = 0.7;
+/** Above anything that unrelated photos were seen to reach. */
+const SURE_ALIGNMENT = 12;
+/** Vision's print drifts when a frame is shaken, so a sure match is allowed a gap of 0.6. */
+const SHAKE_DISCOUNT = NEAR_DISTANCE / 0.6;
 
+/** From revision 2 of Vision's feature print: 768 numbers, of unit length. Its distances are kept as they are. */
 export function fromVisionPrint(values: Float32Array): Int8Array {
-  const folded = new Float32Array(LENGTH);
-  for (let i = 0; i < values.length; i++) {
-    folded[i % LENGTH]! += Math.imul(i * i, 0x9e3779b1) < 0 ? -values[i]! : values[i]!;
-  }
-  return toPrint(folded);
+  return printFrom([values], { scale: 1, plainness: 0 });
 }
 
-export const visionDistance: Distance = (a, b) => printDistance(a.featurePrint, b.featurePrint);
+/** Vision tells what a photo shows, so two views of one subject must also line up to be tries at the same shot. */
+export const visionDistance: Distance = (a, b) => {
+  const estimate = printDistance(a.featurePrint, b.featurePrint);
+  if (estimate >= WORTH_ALIGNING_BELOW) return estimate;
+  const gap = wholePrintDistance(a.featurePrint, b.featurePrint);
+  // Aligning is slow without a JIT, and could not change these verdicts.
+  if (gap < NEAR_DISTANCE / 2 || gap * SHAKE_DISCOUNT >= NEAR_DISTANCE) return gap;
+  const alignment = alignmentOf(a.signature, b.signature);
+  if (alignment >= SURE_ALIGNMENT) return gap * SHAKE_DISCOUNT;
+  return alignment > CHANCE_ALIGNMENT ? gap : Math.max(gap, NEAR_DISTANCE);
+};

@@ -1,0 +1,49 @@
+import { isSignature, MOSAIC_START, PATTERN_START, SIDE } from './signature';
+
+export const QUARTER_TOLERANCE = 1;
+
+/**
+ * In levels of 255. Saving again leaves a faint error all over, and resizing adds some along edges. A crop or a
+ * filter leaves a larger mean error, and a mark-up one cell far above the mean.
+ */
+const TOLERANCES = {
+  sameSize: { mean: 0.7, meanPerDetail: 0.01, peak: 2.5, peakPerMean: 4 },
+  resized: { mean: 0.75, meanPerDetail: 0.025, peak: 4, peakPerMean: 5 },
+} as const;
+const HIGHEST_PEAK = 12;
+
+/** Frames with less detail than this agree whatever they show. */
+const LEAST_DETAIL = 2.5;
+
+const CELLS = SIDE * SIDE;
+/** The nearest cell of the same colour lies down and to the left. */
+const NEIGHBOUR = SIDE - 1;
+
+function detailOf(signature: Uint8Array): number {
+  let sum = 0;
+  for (let i = MOSAIC_START + NEIGHBOUR; i < PATTERN_START; i++) {
+    sum += Math.abs(signature[i]! - signature[i - NEIGHBOUR]!);
+  }
+  return sum / (CELLS - NEIGHBOUR);
+}
+
+/** The mean error between two signatures, or infinity where saving the picture again cannot explain it. */
+export function resavingError(a: Uint8Array, b: Uint8Array, sizes: keyof typeof TOLERANCES): number {
+  if (!isSignature(a) || !isSignature(b)) return Infinity;
+  for (let i = 0; i < MOSAIC_START; i++) {
+    if (Math.abs(a[i]! - b[i]!) > QUARTER_TOLERANCE) return Infinity;
+  }
+  let sum = 0;
+  let peak = 0;
+  for (let i = MOSAIC_START; i < PATTERN_START; i++) {
+    const error = Math.abs(a[i]! - b[i]!);
+    if (error > HIGHEST_PEAK) return Infinity;
+    if (error > peak) peak = error;
+    sum += error;
+  }
+  const mean = sum / CELLS;
+  const allowed = TOLERANCES[sizes];
+  if (peak > allowed.peak + allowed.peakPerMean * mean) return Infinity;
+  const detail = Math.min(detailOf(a), detailOf(b));
+  return detail >= LEAST_DETAIL && mean <= allowed.mean + allowed.meanPerDetail * detail ? mean : Infinity;
+}
