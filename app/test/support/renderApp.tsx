@@ -1,13 +1,19 @@
-import { expect } from '@jest/globals';
+import { expect, jest } from '@jest/globals';
 import { CommonActions } from '@react-navigation/native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { AppState, Dimensions, type AppStateStatus } from 'react-native';
 import { navigationRef, type Routes } from '../../src/navigation/routes';
 import { App } from '../../src/shell/App';
 import { strings } from '../../src/ui/strings';
 import { fakePlatform, type FakeOptions, type FakePlatform } from './fakePlatform';
 
 const WINDOWS = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
+
+const foregroundListeners = new Set<(state: AppStateStatus) => void>();
+jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+  foregroundListeners.add(listener);
+  return { remove: () => foregroundListeners.delete(listener) };
+});
 
 interface RenderOptions extends FakeOptions {
   /** One that the test has prepared, in place of the other options. */
@@ -37,7 +43,7 @@ export async function renderApp({ window = 'phone', ...options }: RenderOptions 
   };
 }
 
-/** Waits for an enabled control, and taps it. A name matches its label or any one text in it. */
+/** Waits for an enabled control, and taps it. */
 export async function press(name: string | RegExp, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
@@ -53,3 +59,8 @@ export async function goBack() {
 
 export const currentRoute = () => navigationRef.getCurrentRoute()?.name;
 export const currentTitle = () => (navigationRef.getCurrentOptions() as { title?: string } | undefined)?.title;
+
+/** Plays coming back from another app, such as Settings. */
+export async function returnToForeground() {
+  await act(async () => foregroundListeners.forEach((listener) => listener('active')));
+}
