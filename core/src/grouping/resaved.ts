@@ -3,7 +3,6 @@ import type { JudgedPhoto, PhotoAnalysis } from '../model/analysis';
 import { hasSubtype, type PhotoRef } from '../model/photo';
 import { haveDifferentCaptureTimes, subSecondsOf } from './captureTime';
 import { formatOf } from './fileFormat';
-import { isToldByItsLook } from './retakes';
 
 const SIZE_SPREAD_OF_FRAMES = 0.15;
 
@@ -40,6 +39,12 @@ function mayBeTwoFrames(a: JudgedPhoto, b: JudgedPhoto): boolean {
   return !shareAnInstant && areSavedAlike(a.photo, b.photo) && !measureExactlyAlike(a.analysis, b.analysis);
 }
 
+/** Two scans of one form differ only in small print. Two photos of a page also differ in light and angle. */
+function canBeToldBySignature({ photo, analysis }: JudgedPhoto, other: JudgedPhoto): boolean {
+  if (hasSubtype(photo, 'screenshot')) return false;
+  return analysis.content === 'page' ? photo.hasCameraTime || other.photo.hasCameraTime : analysis.content === 'scene';
+}
+
 export function areSeparateCaptures(a: PhotoRef, b: PhotoRef): boolean {
   return (a.burstId !== null && b.burstId !== null) || haveDifferentCaptureTimes(a, b);
 }
@@ -47,12 +52,9 @@ export function areSeparateCaptures(a: PhotoRef, b: PhotoRef): boolean {
 /** How far apart two files are that could be one picture, resized, recompressed or converted. Otherwise infinity. */
 export function copyError(a: JudgedPhoto, b: JudgedPhoto): number {
   if (areSeparateCaptures(a.photo, b.photo) || !haveSameShape(a.photo, b.photo)) return Infinity;
-  if (!isToldByItsLook(a) || !isToldByItsLook(b) || mayBeTwoFrames(a, b)) return Infinity;
-  return resavingError(
-    a.analysis.signature,
-    b.analysis.signature,
-    a.photo.width === b.photo.width ? 'sameSize' : 'resized',
-  );
+  if (!canBeToldBySignature(a, b) || !canBeToldBySignature(b, a) || mayBeTwoFrames(a, b)) return Infinity;
+  const isSameSize = a.photo.width === b.photo.width && a.analysis.preview === 'full' && b.analysis.preview === 'full';
+  return resavingError(a.analysis.signature, b.analysis.signature, isSameSize ? 'sameSize' : 'resized');
 }
 
 /** What holds between an original and each copy of it that is not the same bytes. */

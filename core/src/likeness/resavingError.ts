@@ -7,8 +7,8 @@ export const QUARTER_TOLERANCE = 1;
  * filter leaves a larger mean error, and a mark-up one cell far above the mean.
  */
 const TOLERANCES = {
-  sameSize: { mean: 0.7, meanPerDetail: 0.01, peak: 2.5, peakPerMean: 4 },
-  resized: { mean: 0.75, meanPerDetail: 0.025, peak: 4, peakPerMean: 5 },
+  sameSize: { mean: 0.8, meanPerDetail: 0.007, peak: 2.5, peakPerMean: 4 },
+  resized: { mean: 0.8, meanPerDetail: 0.025, peak: 4, peakPerMean: 5 },
 } as const;
 const HIGHEST_PEAK = 12;
 
