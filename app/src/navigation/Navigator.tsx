@@ -1,6 +1,10 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
+import { ConfirmationScreen } from '../features/cleanup/confirmation/ConfirmationScreen';
+import { HistoryScreen } from '../features/cleanup/history/HistoryScreen';
+import { ReviewScreen } from '../features/cleanup/review/ReviewScreen';
+import { SetupScreen } from '../features/cleanup/setup/SetupScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { SelectionScreen } from '../features/selection/SelectionScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -42,6 +46,10 @@ export function Navigator({ onReady }: { onReady: () => void }): ReactNode {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Selection" component={SelectionScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="Source" component={SourceScreen} />
+        <Stack.Screen name="CleanupSetup" component={SetupScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="Confirmation" component={ConfirmationScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         {store && <Stack.Screen name="Upgrade" component={UpgradeScreen} options={{ presentation: 'modal' }} />}
       </Stack.Navigator>

@@ -1,4 +1,5 @@
 import { reportUnreadable } from '@photo-cleaner/core/storage/documents';
+import { loadSweeps } from '../features/cleanup/state/sweeps';
 import { loadSelections } from '../features/selection/selectionsSlice';
 import { checkAccess } from './accessSlice';
 import { loadEntitlement } from './entitlementSlice';
@@ -14,6 +15,7 @@ export function startUp(): AppThunk<Promise<void>> {
       dispatch(loadSettings()),
       dispatch(loadEntitlement()),
       dispatch(loadSelections()),
+      dispatch(loadSweeps()),
     ]);
     const unreadable = await reportUnreadable(storage);
     if (unreadable) dispatch(noticeShown(unreadable));

@@ -6,6 +6,7 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { cleanupReducer } from '../features/cleanup/state/cleanupState';
 import { selectionsSlice } from '../features/selection/selectionsSlice';
 import { undoSlice } from '../features/selection/undoSlice';
 import type { Platform } from '../platform/types';
@@ -17,6 +18,7 @@ import { settingsSlice } from './settingsSlice';
 
 const reducer = combineReducers({
   access: accessSlice.reducer,
+  cleanup: cleanupReducer,
   entitlement: entitlementSlice.reducer,
   library: libraryReducer,
   notices: noticesSlice.reducer,
@@ -26,7 +28,9 @@ const reducer = combineReducers({
 });
 
 /** State that grows with the library. The development checks would walk all of it on every action. */
-const LARGE_STATE = ['library', 'selections'];
+const LARGE_STATE = ['cleanup', 'library', 'selections'];
+// With those left out, a slow check only means a busy machine.
+const CHECKS = { ignoredPaths: LARGE_STATE, warnAfter: 1_000 };
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Platform, UnknownAction>;
@@ -40,8 +44,8 @@ export function createStore(platform: Platform): AppStore {
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: platform },
-        immutableCheck: { ignoredPaths: LARGE_STATE },
-        serializableCheck: { ignoredPaths: LARGE_STATE, ignoreActions: true },
+        immutableCheck: CHECKS,
+        serializableCheck: { ...CHECKS, ignoreActions: true },
       }),
   });
 }

@@ -17,6 +17,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useIsWide } from '../../ui/useLayout';
+import { CleanupRows } from '../cleanup/CleanupRows';
 import { LimitedAccessBanner } from '../permission/LimitedAccessBanner';
 import { ProStatus } from '../upgrade/ProStatus';
 import { cardCovers } from './cardCovers';
@@ -64,19 +65,20 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
           icon={Star}
           title={strings.pick}
           detail={strings.pickDetail}
-          covers={pick}
-          arrangement="mosaic"
+          photos={pick}
+          arrangement="lead"
           onPress={() => navigation.navigate('Source')}
         />
         <JobCard
           icon={BrushCleaning}
           title={strings.clean}
           detail={lastSweepAt === null ? strings.neverSwept : strings.lastSweep(dayText(deviceDay(lastSweepAt)))}
-          covers={clean}
+          photos={clean}
           arrangement="strip"
           onPress={() => navigation.navigate('CleanupSetup')}
         />
       </View>
+      <CleanupRows />
       <SavedSelections />
       <ProStatus />
     </Screen>

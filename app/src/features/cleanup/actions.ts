@@ -1,0 +1,125 @@
+import { keeperOf, type Verdict } from '@photo-cleaner/core/cleanup/decisions';
+import type { Section } from '@photo-cleaner/core/model/options';
+import type { AssetId } from '@photo-cleaner/core/model/photo';
+import type { ReviewItem, ReviewSet } from '@photo-cleaner/core/model/review';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { strings as selection } from '../selection/strings';
+import type { Direction } from '../selection/undoSlice';
+import type { Shown, ViewerAction } from '../viewer/types';
+import { isExtra } from './sections';
+import { BADGES, captionOf, standingOf } from './standing';
+import { chooseKeeper, mark, retrace } from './state/choices';
+import { asRanked, type Marks, type Place } from './state/marks';
+import { strings } from './strings';
+import type { Reviewer } from './useReviewer';
+
+export interface SectionSets {
+  section: Section;
+  sets: readonly ReviewSet[];
+}
+
+/** Keep, then Delete. One that would change nothing is disabled. */
+export type Verdicts = readonly [ViewerAction, ViewerAction];
+
+const EFFECTS = { keep: { from: 'marked', to: 'kept' }, delete: { from: 'kept', to: 'marked' } } as const;
+const RETRACES = { undo: { icon: Undo2, keys: ['$mod+z'] }, redo: { icon: Redo2, keys: ['$mod+Shift+z'] } };
+
+const everyPhoto = (set: ReviewSet): readonly ReviewItem[] => set.items;
+
+/** The set's proposals, but for one that has become its keeper. */
+export function proposalsOf(set: ReviewSet, marks: Marks): ReviewItem[] {
+  const keeper = set.isAlone ? undefined : keeperOf(asRanked(set, marks), marks.marked);
+  return set.items.filter((item) => item.proposal && item !== keeper);
+}
+
+/** The photo that a set opens on, so that a proposal is seen beside its keeper. */
+export function leadOf({ items }: ReviewSet): AssetId {
+  return (items.find((item) => item.proposal) ?? items[0]!).assetId;
+}
+
+function verdictOn(
+  sets: readonly ReviewSet[],
+  itemsOf: (set: ReviewSet) => readonly ReviewItem[],
+  verdict: Verdict,
+  reviewer: Reviewer,
+): Omit<ViewerAction, 'label'> {
+  const { from, to } = EFFECTS[verdict];
+  const changes = (item: ReviewItem): boolean => standingOf(item, reviewer) === from;
+  return {
+    icon: BADGES[to].icon,
+    isDisabled: !sets.some((set) => itemsOf(set).some(changes)),
+    onPress() {
+      const items = sets.flatMap((set) => itemsOf(set).filter(changes));
+      if (items[0]) reviewer.dispatch(mark(items, verdict, items[0].assetId));
+    },
+  };
+}
+
+export function photoVerdicts({ set, item }: Place, reviewer: Reviewer): Verdicts {
+  return [
+    { ...verdictOn([set], () => [item], 'keep', reviewer), label: strings.keep, keys: ['k'] },
+    { ...verdictOn([set], () => [item], 'delete', reviewer), label: strings.delete, keys: ['x'] },
+  ];
+}
+
+export function setVerdicts(set: ReviewSet, reviewer: Reviewer): Verdicts {
+  return [
+    { ...verdictOn([set], everyPhoto, 'keep', reviewer), label: strings.keepAll, keys: ['Shift+k'] },
+    { ...verdictOn([set], everyPhoto, 'delete', reviewer), label: strings.deleteAll, keys: ['Shift+x'] },
+  ];
+}
+
+/** Only these can have a proposal left to mark, which spares every tap a walk through the whole section. */
+function setsWithKeeps(section: Section, { sweep, places }: Marks): ReviewSet[] {
+  const sets = new Set<ReviewSet>();
+  for (const id of sweep.userKeptIds) {
+    const set = places.get(id)?.set;
+    if (set?.section === section) sets.add(set);
+  }
+  return [...sets];
+}
+
+export function sectionVerdicts({ section, sets }: SectionSets, reviewer: Reviewer): Verdicts {
+  const deletion = isExtra(section)
+    ? { ...verdictOn(sets, everyPhoto, 'delete', reviewer), label: strings.deleteAll }
+    : {
+        ...verdictOn(setsWithKeeps(section, reviewer), (set) => proposalsOf(set, reviewer), 'delete', reviewer),
+        label: strings.deleteProposed,
+      };
+  return [
+    { ...verdictOn(sets, everyPhoto, 'keep', reviewer), label: strings.keepAll, keys: ['Shift+a'] },
+    { ...deletion, keys: ['Shift+d'] },
+  ];
+}
+
+/** It goes to the photo where the choice was made, so that the user sees what came back. */
+export function retraceAction(direction: Direction, reviewer: Reviewer, show: (id: AssetId) => void): ViewerAction {
+  const step = reviewer.trail[direction].at(-1);
+  return {
+    ...RETRACES[direction],
+    label: selection[direction],
+    isDisabled: !step,
+    onPress() {
+      reviewer.dispatch(retrace(direction));
+      if (step && reviewer.places.has(step.at)) show(step.at);
+    },
+  };
+}
+
+/** A photo of the review, in the terms of the viewer and the preview. */
+export function shownOf(place: Place, reviewer: Reviewer): Shown {
+  const { set } = place;
+  return {
+    assetId: place.item.assetId,
+    frames: set.items.map((item) => ({
+      assetId: item.assetId,
+      badge: BADGES[standingOf(item, reviewer)],
+      caption: captionOf({ set, item }, reviewer),
+    })),
+    keeperId: keeperOf(asRanked(set, reviewer), reviewer.marked)?.assetId,
+    onMakeKeeper: (id) => reviewer.dispatch(chooseKeeper(reviewer.places.get(id)!)),
+    actions: photoVerdicts(place, reviewer),
+    strictness: reviewer.sweep.strictness,
+  };
+}

@@ -1,0 +1,51 @@
+import { markedIds } from '@photo-cleaner/core/cleanup/decisions';
+import { setsLeft, totalsOf, type ReviewTotals } from '@photo-cleaner/core/cleanup/reviewSummary';
+import type { AssetId } from '@photo-cleaner/core/model/photo';
+import type { Review, ReviewItem, ReviewSet } from '@photo-cleaner/core/model/review';
+import type { OpenSweep, Removal } from '@photo-cleaner/core/model/sweep';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import type { RootState } from '../../../state/store';
+import type { CleanupState } from './cleanupState';
+
+export interface Place {
+  set: ReviewSet;
+  item: ReviewItem;
+}
+
+/** What stays the same from tap to tap. */
+interface Contents {
+  sets: readonly ReviewSet[];
+  places: ReadonlyMap<AssetId, Place>;
+}
+
+/** A review as it stands. */
+export interface Marks extends OpenSweep, Contents, Pick<CleanupState, 'keeperIds'> {
+  marked: ReadonlySet<AssetId>;
+  spared: ReadonlySet<AssetId>;
+  totals: ReviewTotals;
+}
+
+const contentsOf = weakMapMemoize((review: Review, deleted: readonly Removal[]): Contents => {
+  const sets = setsLeft(review, deleted);
+  const places = new Map<AssetId, Place>();
+  for (const set of sets) for (const item of set.items) places.set(item.assetId, { set, item });
+  return { sets, places };
+});
+
+export const selectMarks: (state: RootState) => Marks | null = createSelector(
+  ({ cleanup }: RootState) => cleanup.open,
+  ({ cleanup }: RootState) => cleanup.keeperIds,
+  (open, keeperIds) => {
+    if (!open) return null;
+    const contents = contentsOf(open.review, open.sweep.deleted);
+    const marked = markedIds(open.sweep);
+    const spared = new Set(open.sweep.sparedIds);
+    return { ...open, ...contents, keeperIds, marked, spared, totals: totalsOf(contents.sets, marked) };
+  },
+);
+
+/** The set with the user's keeper first, which is where core looks for it. */
+export function asRanked(set: ReviewSet, { keeperIds, places }: Marks): ReviewSet {
+  const chosen = places.get(keeperIds[set.id] ?? '')?.item;
+  return chosen ? { ...set, items: [chosen, ...set.items.filter((item) => item !== chosen)] } : set;
+}
