@@ -6,14 +6,19 @@ import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { LARGEST_TEXT_SCALE, Text } from '../../ui/Text';
-import { motion, sizes, space, themedStyles } from '../../ui/theme';
+import { motion, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useReducedMotion } from '../../ui/useReducedMotion';
 import type { Size } from '../viewer/zoomGeometry';
 import { strings } from './strings';
 import type { Story } from './useStory';
 
-const NARROWEST = 86;
+const NARROWEST = 68;
+const LINE = 16;
+const LEVEL = { lowest: 2, highest: 18 };
+/** Below this many picks no bar is full, so that a small selection looks small. */
+const FULL_AT_LEAST = 6;
+const MARGINS = { paddingHorizontal: 6 };
 const SHORT_DAY = new Intl.DateTimeFormat('en-US', { month: 'short', day: 'numeric', timeZone: 'UTC' });
 
 interface ChapterBarProps {
@@ -27,28 +32,31 @@ interface ChapterBarProps {
 function ChapterBar({ chapter, picks, mostPicks, size, onPress }: ChapterBarProps): ReactNode {
   const styles = useStyles();
   const isStill = useReducedMotion();
-  const height = (size.height * picks) / mostPicks;
+  const height = LEVEL.lowest + ((LEVEL.highest - LEVEL.lowest) * picks) / mostPicks;
   const level = useAnimatedStyle(() => ({ height: isStill ? height : withTiming(height, { duration: motion.short }) }));
   const day = SHORT_DAY.format(Date.parse(chapter.day));
+  const where = chapter.place ?? chapter.day.slice(0, 4);
   return (
     <Touchable
-      label={[day, chapter.place, strings.timeline.picks(picks, chapter.assetIds.length)].filter(Boolean).join(', ')}
+      label={[day, where, strings.timeline.picks(picks, chapter.assetIds.length)].join(', ')}
       accessibilityHint={strings.timeline.hint}
       onPress={onPress}
       style={[styles.chapter, size]}
     >
-      <Animated.View style={[styles.level, level]} />
-      <View style={styles.line}>
-        <Text variant="caption" isStrong numberOfLines={1}>
+      <View>
+        <Text variant="caption" isStrong numberOfLines={1} style={styles.line}>
           {day}
         </Text>
-        <Text variant="caption" isStrong style={styles.count}>
+        <Text variant="caption" color="secondary" numberOfLines={1} style={styles.line}>
+          {where}
+        </Text>
+      </View>
+      <View style={styles.gauge}>
+        <Animated.View style={[styles.level, picks === 0 && styles.empty, level]} />
+        <Text variant="caption" color={picks > 0 ? 'accent' : 'secondary'} isStrong style={[styles.line, styles.count]}>
           {strings.figure(picks)}
         </Text>
       </View>
-      <Text variant="caption" numberOfLines={1}>
-        {chapter.place ?? chapter.day.slice(0, 4)}
-      </Text>
     </Touchable>
   );
 }
@@ -60,18 +68,22 @@ interface TimelineProps {
   onPress: (chapter: Chapter) => void;
 }
 
-/** A bar for each day and place, filled by its number of picks. */
+/** A bar for each day and place, as high as its number of picks. */
 export function Timeline({ story, chosen, width, onPress }: TimelineProps): ReactNode {
   const scale = Math.min(Math.max(1, useWindowDimensions().fontScale), LARGEST_TEXT_SCALE);
   const picks = useMemo(() => groupBy(chosen, story.chapterOf), [chosen, story]);
   if (story.chapters.length < 2) return null;
 
-  const mostPicks = [...picks.values()].reduce((most, ids) => Math.max(most, ids.length), 1);
-  const size = { width: Math.max(NARROWEST * scale, width / story.chapters.length), height: sizes.touch * scale };
+  const mostPicks = [...picks.values()].reduce((most, ids) => Math.max(most, ids.length), FULL_AT_LEAST);
+  const size = {
+    width: Math.max(NARROWEST * scale, (width - 2 * MARGINS.paddingHorizontal) / story.chapters.length),
+    height: (LEVEL.highest + 2 * LINE + space.sm) * scale,
+  };
   return (
     <View role="group" aria-label={strings.timeline.label} style={{ height: size.height }}>
       <FlashList
         horizontal
+        contentContainerStyle={MARGINS}
         data={story.chapters}
         renderItem={({ item }) => (
           <ChapterBar
@@ -90,15 +102,10 @@ export function Timeline({ story, chosen, width, onPress }: TimelineProps): Reac
 }
 
 const useStyles = themedStyles((colors) => ({
-  chapter: {
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    borderRightWidth: sizes.gridGap,
-    borderRightColor: colors.photoGround,
-    borderBottomWidth: 2,
-    borderBottomColor: colors.accent,
-  },
-  level: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.accent, opacity: 0.2 },
-  line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
-  count: { flexShrink: 0 },
+  chapter: { flexDirection: 'column-reverse', paddingBottom: space.xs, ...MARGINS },
+  gauge: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs, marginBottom: 3 },
+  level: { flex: 1, maxWidth: 72, borderRadius: 3, backgroundColor: colors.accent },
+  count: { minWidth: space.lg },
+  empty: { backgroundColor: colors.hairline },
+  line: { lineHeight: LINE, flexShrink: 0 },
 }));

@@ -2,6 +2,7 @@ import { MIXES } from '@photo-cleaner/core/model/options';
 import type { Shortcut } from '../../ui/keyboard/useShortcuts';
 import { strings as common } from '../../ui/strings';
 import { shortcutsOf } from '../viewer/stageShortcuts';
+import { strings as viewerStrings } from '../viewer/strings';
 import { pinActions, retraceAction } from './actions';
 import { MOVES } from './grid/useCursor';
 import type { GridControl } from './grid/useGrid';
@@ -24,6 +25,7 @@ export function selectionShortcuts(
       : [
           { keys: ['Space', 'Enter'], label: strings.view, run: () => open({ kind: 'viewer', assetId }) },
           ...shortcutsOf(pinActions(assetId, editor)),
+          { keys: ['m'], label: viewerStrings.makeKeeper, run: () => edit({ kind: 'makeKeeper', assetId }) },
         ];
   const onPicks: Shortcut[] = [
     { keys: ['s'], label: strings.album.action, run: outputs.saveAlbum },

@@ -9,11 +9,13 @@ import { Badge } from '../../ui/Badge';
 import { radius, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { strings } from './strings';
-import type { StageControl, StagedFrame } from './useStage';
+import type { FrameProps } from './useStage';
 import { RENDERINGS } from './ZoomablePhoto';
 import { zoomOnto } from './zoomGeometry';
 
-const SIDE = 64;
+const SIDE = 56;
+export const FACE_STRIP_HEIGHT = SIDE + space.xs;
+const SEEN_WITHOUT_SCROLLING = 4;
 const FACE_SHARE_OF_SIDE = 0.8;
 
 function CloseUp({ photo, box }: { photo: PhotoRef; box: Box }): ReactNode {
@@ -36,47 +38,44 @@ function CloseUp({ photo, box }: { photo: PhotoRef; box: Box }): ReactNode {
   );
 }
 
-function FacesOfFrame({ frame, stage }: { frame: StagedFrame; stage: StageControl }): ReactNode {
+function FacesOfFrame({ frame, stage }: FrameProps): ReactNode {
   const styles = useStyles();
   if (frame.details.status !== 'done' || frame.details.value.faces.length === 0) return null;
   const { photo, faces } = frame.details.value;
   const name = stage.staged.length > 1 ? strings.frame(frame.index) : null;
+  const closedBelow = EYES_CLOSED_BELOW[stage.shown.strictness ?? 'balanced'];
+  const closeUps = faces.map(({ box, eyesOpen }, index) => ({ box, index, areClosed: (eyesOpen ?? 1) < closedBelow }));
+  if (closeUps.length > SEEN_WITHOUT_SCROLLING) closeUps.sort((a, b) => Number(b.areClosed) - Number(a.areClosed));
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.faces}>
-      {faces.map(({ box, eyesOpen }, index) => {
-        const areClosed = (eyesOpen ?? 1) < EYES_CLOSED_BELOW[stage.shown.strictness ?? 'balanced'];
-        return (
-          <Touchable
-            key={index}
-            label={[areClosed && strings.eyesClosed, strings.face(index), name].filter(Boolean).join(', ')}
-            accessibilityHint={strings.zoomToFace}
-            onPress={() => stage.zoom.glideTo(zoomOnto(box))}
-            style={styles.face}
-          >
-            <CloseUp photo={photo} box={box} />
-            {areClosed && <Badge icon={EyeOff} label={strings.eyesClosed} tone="quiet" style={styles.mark} />}
-          </Touchable>
-        );
-      })}
+      {closeUps.map(({ box, index, areClosed }) => (
+        <Touchable
+          key={index}
+          label={[areClosed && strings.eyesClosed, strings.face(index), name].filter(Boolean).join(', ')}
+          accessibilityHint={strings.zoomToFace}
+          onPress={() => stage.zoom.glideTo(zoomOnto(box))}
+          style={styles.face}
+        >
+          <CloseUp photo={photo} box={box} />
+          {areClosed && <Badge icon={EyeOff} label={strings.eyesClosed} tone="quiet" style={styles.mark} />}
+        </Touchable>
+      ))}
     </ScrollView>
   );
 }
 
 /** Close-ups of a frame's faces. It takes the same room under both frames, so that they stay equal in size. */
-export function FaceStrip(props: { frame: StagedFrame; stage: StageControl }): ReactNode {
+export function FaceStrip(props: FrameProps): ReactNode {
   const styles = useStyles();
-  const hasFaces = props.stage.staged.some(
-    ({ details }) => details.status === 'done' && details.value.faces.length > 0,
-  );
-  return hasFaces ? (
+  return (
     <View style={styles.strip}>
       <FacesOfFrame {...props} />
     </View>
-  ) : null;
+  );
 }
 
 const useStyles = themedStyles((colors) => ({
-  strip: { height: SIDE, marginBottom: space.xs },
+  strip: { height: FACE_STRIP_HEIGHT, paddingBottom: space.xs },
   faces: { flexGrow: 1, justifyContent: 'center', gap: space.xs, paddingHorizontal: space.sm },
   face: { flexDirection: 'row', borderRadius: radius.small, backgroundColor: colors.fill, overflow: 'hidden' },
   closeUp: { width: SIDE, height: SIDE, overflow: 'hidden', zIndex: -1 },

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes } from '../../ui/theme';
-import { FaceStrip } from './FaceStrip';
+import { Caption, CAPTION_HEIGHT } from './Caption';
+import { FACE_STRIP_HEIGHT, FaceStrip } from './FaceStrip';
 import { Filmstrip } from './Filmstrip';
 import { Pane } from './Pane';
 import type { Swipe } from './usePaneGestures';
@@ -9,18 +10,34 @@ import { useSize } from './useSize';
 import type { StageControl } from './useStage';
 import { isStackedLarger } from './zoomGeometry';
 
+const SQUARE = { width: 1, height: 1 };
+
 /** One frame or two, their faces, and the rest of their set. */
 export function Stage({ stage, onSwipe }: { stage: StageControl; onSwipe?: (swipe: Swipe) => void }): ReactNode {
   const [size, onLayout] = useSize();
-  const lead = stage.staged[0]?.details;
-  const isStacked = size && isStackedLarger(size, lead?.status === 'done' ? lead.value.photo : { width: 1, height: 1 });
+  const loaded = stage.staged.flatMap(({ details }) => (details.status === 'done' ? details.value : []));
+  const hasFaces = loaded.some(({ faces }) => faces.length > 0);
+  const beneathEach = CAPTION_HEIGHT + (hasFaces ? FACE_STRIP_HEIGHT : 0);
+  const isStacked = size && isStackedLarger(size, loaded[0]?.photo ?? SQUARE, beneathEach);
+  const rows = isStacked ? stage.staged.map((frame) => [frame]) : [stage.staged];
   return (
     <>
-      <View style={[styles.panes, !isStacked && styles.sideBySide]} onLayout={onLayout}>
-        {stage.staged.map((frame, place) => (
-          <View key={place} style={styles.place}>
-            <Pane frame={frame} stage={stage} onSwipe={onSwipe} />
-            <FaceStrip frame={frame} stage={stage} />
+      <View style={styles.fill} onLayout={onLayout}>
+        {rows.map((frames, row) => (
+          <View key={row} style={styles.fill}>
+            <View style={[styles.fill, styles.row]}>
+              {frames.map((frame, place) => (
+                <Pane key={place} frame={frame} stage={stage} onSwipe={onSwipe} />
+              ))}
+            </View>
+            <View style={styles.row}>
+              {frames.map((frame, place) => (
+                <View key={place} style={styles.fill}>
+                  <Caption frame={frame} stage={stage} />
+                  {hasFaces && <FaceStrip frame={frame} stage={stage} />}
+                </View>
+              ))}
+            </View>
           </View>
         ))}
       </View>
@@ -29,8 +46,4 @@ export function Stage({ stage, onSwipe }: { stage: StageControl; onSwipe?: (swip
   );
 }
 
-const styles = StyleSheet.create({
-  panes: { flex: 1, gap: sizes.gridGap },
-  sideBySide: { flexDirection: 'row' },
-  place: { flex: 1 },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 }, row: { flexDirection: 'row', gap: sizes.gridGap } });

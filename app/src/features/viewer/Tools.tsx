@@ -4,11 +4,12 @@ import { space } from '../../ui/theme';
 import { ToolButton } from './ToolButton';
 import type { ViewerAction } from './types';
 
+/** A button that gives way to its opposite keeps the focus, since they are keyed by place. */
 export function Tools({ actions }: { actions: readonly ViewerAction[] }): ReactNode {
   return (
     <View style={styles.tools}>
-      {actions.map((action) => (
-        <ToolButton key={action.label} {...action} />
+      {actions.map((action, place) => (
+        <ToolButton key={place} {...action} />
       ))}
     </View>
   );

@@ -10,6 +10,8 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePlatform } from '../../platform/PlatformContext';
+import { usePhotos } from '../../state/usePhotos';
 import { useAnnouncement } from '../../ui/announce';
 import { IconButton } from '../../ui/Button';
 import { ShortcutsSheet } from '../../ui/keyboard/ShortcutsSheet';
@@ -25,6 +27,7 @@ import { strings } from './strings';
 import { Tools } from './Tools';
 import type { Shown } from './types';
 import { useStage } from './useStage';
+import { RENDERINGS } from './ZoomablePhoto';
 
 interface ViewerProps {
   /** What Next and Previous walk through. One photo of each set is enough. */
@@ -43,6 +46,22 @@ function positionIn(ids: readonly AssetId[], { assetId, frames }: Shown): number
     0,
     ids.findIndex((id) => set.has(id)),
   );
+}
+
+/** Loads photos unseen, so that a step to one shows it at once. */
+function Upcoming({ ids }: { ids: readonly AssetId[] }): ReactNode {
+  const styles = useStyles();
+  const { PhotoImage } = usePlatform();
+  return usePhotos(ids).map(({ assetId, modifiedAt }) => (
+    <PhotoImage
+      key={assetId}
+      assetId={assetId}
+      version={modifiedAt}
+      pixels={RENDERINGS.quick}
+      fit="contain"
+      style={styles.unseen}
+    />
+  ));
 }
 
 function Darkroom({ ids, shown, onShow, onClose, shortcuts: extra = [] }: ViewerProps): ReactNode {
@@ -71,6 +90,7 @@ function Darkroom({ ids, shown, onShow, onClose, shortcuts: extra = [] }: Viewer
   return (
     <View style={[styles.room, { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}>
       <StatusBar style="light" />
+      <Upcoming ids={ids.slice(index + 1, index + 3)} />
       <View style={styles.bar}>
         <IconButton icon={X} label={common.close} onPress={onClose} />
         <View style={styles.title}>
@@ -125,5 +145,6 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'space-between',
     paddingHorizontal: space.xs,
   },
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
   title: { flex: 1, paddingHorizontal: space.xs },
 }));

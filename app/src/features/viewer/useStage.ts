@@ -7,7 +7,7 @@ import type { Frame, Shown, ViewerAction } from './types';
 import { useDetails, type Details } from './useDetails';
 import { useZoom, type ZoomControl } from './useZoom';
 
-export interface StagedFrame extends Frame {
+interface StagedFrame extends Frame {
   /** Its place in the set. */
   index: number;
   details: Load<Details>;
@@ -22,6 +22,11 @@ export interface StageControl {
   stepFrame: (by: number) => void;
   zoom: ZoomControl;
   actions: readonly ViewerAction[];
+}
+
+export interface FrameProps {
+  frame: StagedFrame;
+  stage: StageControl;
 }
 
 /** Any frame but the keeper is shown beside the keeper, until the user asks for one frame at a time. */

@@ -26,7 +26,7 @@ export interface Fit {
 
 export const WHOLE: Zoom = { scale: 1, x: 0.5, y: 0.5 };
 export const LARGEST_SCALE = 12;
-const FACE_SHARE_OF_PANE = 0.55;
+const FACE_SHARE_OF_PANE = 0.7;
 
 function within(value: number, least: number, most: number): number {
   'worklet';
@@ -39,9 +39,12 @@ export function fitIn(pane: Size, photo: Size): Fit {
 }
 
 /** Two frames are stacked where that shows them larger than side by side. */
-export function isStackedLarger({ width, height }: Size, photo: Size): boolean {
+export function isStackedLarger({ width, height }: Size, photo: Size, beneathEach: number): boolean {
   const shownWidth = (pane: Size): number => fitIn(pane, photo).picture.width;
-  return shownWidth({ width, height: height / 2 }) > shownWidth({ width: width / 2, height });
+  return (
+    shownWidth({ width, height: height / 2 - beneathEach }) >
+    shownWidth({ width: width / 2, height: height - beneathEach })
+  );
 }
 
 /** The nearest zoom that leaves no gap which the picture could fill. */

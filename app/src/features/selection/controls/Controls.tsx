@@ -1,16 +1,15 @@
-import { MIXES } from '@photo-cleaner/core/model/options';
 import { diversityOf } from '@photo-cleaner/core/selection/picker';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectLimits } from '../../../state/entitlementSlice';
 import { useAppSelector } from '../../../state/hooks';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { useHasLargeText } from '../../../ui/useLayout';
 import { Dial } from '../dial/Dial';
 import { strings } from '../strings';
 import type { Editor } from '../useEditor';
+import { MixControl } from './MixControl';
 import { SizeSteps } from './SizeSteps';
 import { Slider } from './Slider';
 
@@ -46,10 +45,7 @@ export function Controls({ editor, onType }: { editor: Editor; onType: (digits: 
   return (
     <View style={styles.controls}>
       <View style={[styles.rows, !hasDiversitySlider && styles.airy, hasLargeText && styles.fullWidth]}>
-        <SegmentedControl
-          label={strings.mix}
-          options={MIXES}
-          labels={strings.mixes}
+        <MixControl
           value={selection.diversity === null ? selection.mix : null}
           onChange={(mix) => edit({ kind: 'mix', mix })}
         />

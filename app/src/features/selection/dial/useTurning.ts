@@ -46,6 +46,7 @@ export function useTurning(size: number, detents: readonly number[], onTurn: (si
     minDistance: 3,
     onActivate: () => {
       'worklet';
+      position.set(rest);
       hasGrip.set(true);
       scheduleOnRN(setIsHeld, true);
     },
