@@ -1,12 +1,13 @@
 import { doubtfulFaces } from '@photo-cleaner/core/scoring/eyes';
-import type { FaceMeasurement, Point } from '@photo-cleaner/core/scoring/faceMeasurement';
+import { EYE_SQUARE_SIDE, visibilityIn } from '@photo-cleaner/core/scoring/eyeVisibility';
+import { distanceBetween, type FaceMeasurement, type Point } from '@photo-cleaner/core/scoring/faceMeasurement';
 import { longerSideOf } from '../../images/size';
 import type { RgbImage } from '../rgbImage';
 import { findFaces, type FoundFace } from './findFaces';
 import { fitMesh, poseOf, regionAround } from './mesh';
-import { midpoint, mirrored, scaled, type Region } from './region';
+import { angleOf, midpoint, mirrored, regionAt, scaled, type Region } from './region';
+import { sample } from './sample';
 import { traceEyes, type Outlines } from './traceEyes';
-import { visibilityOf } from './visibility';
 
 /** The mesh sees a face at 128 pixels, so more would add nothing. */
 const FACE_PIXELS = { enough: 80, wanted: 128 } as const;
@@ -14,7 +15,10 @@ const LARGEST_CLOSER_SIDE = 2048;
 const LEAST_LOGIT_TO_TRACE = 10;
 
 function tracingOf(image: RgbImage, outlines: Outlines): Pick<FaceMeasurement, 'eyes' | 'visibility'> {
-  return { eyes: outlines.map((outline) => ({ outline })), visibility: visibilityOf(image, outlines) };
+  const [left, right] = [outlines[0][0]!, outlines[1][0]!];
+  const side = distanceBetween(left, right);
+  const square = sample(image, regionAt(midpoint(left, right), side, side, angleOf(left, right)), EYE_SQUARE_SIDE);
+  return { eyes: outlines.map((outline) => ({ outline })), visibility: visibilityIn(square) };
 }
 
 async function firstLook(image: RgbImage, { centre, size, mesh, confidence }: FoundFace): Promise<FaceMeasurement> {

@@ -1,3 +1,4 @@
+import { skinGreyAt } from '@photo-cleaner/core/scoring/eyeVisibility';
 import type { Region } from './region';
 
 /** Rows of cells that each hold the same number of values: a picture, or a layer of a network. */
@@ -35,10 +36,10 @@ export function sample({ data, width, height }: Grid, { corner, across, down }: 
   return cells;
 }
 
-/** In place, and still three values a cell. Red counts for more than usual, as skin is brightest in it. */
+/** In place, and still three values a cell. */
 export function toGrey(rgb: Cells): Cells {
   for (let i = 0; i < rgb.length; i += 3) {
-    rgb[i] = rgb[i + 1] = rgb[i + 2] = 0.4 * rgb[i]! + 0.5 * rgb[i + 1]! + 0.1 * rgb[i + 2]!;
+    rgb[i] = rgb[i + 1] = rgb[i + 2] = skinGreyAt(rgb, i);
   }
   return rgb;
 }

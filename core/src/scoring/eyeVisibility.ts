@@ -1,12 +1,8 @@
-import { distanceBetween, type EyeVisibility } from '@photo-cleaner/core/scoring/faceMeasurement';
-import { sumOf } from '@photo-cleaner/core/work/collections';
-import type { RgbImage } from '../rgbImage';
-import { angleOf, midpoint, regionAt } from './region';
-import { sample, toGrey } from './sample';
-import type { Outlines } from './traceEyes';
+import { sumOf } from '../work/collections';
+import type { EyeVisibility } from './faceMeasurement';
 
 /** Of a level square whose middle row runs from one outer eye corner to the other. */
-const SIDE = 32;
+export const EYE_SQUARE_SIDE = 32;
 const ROWS = { eyesAndNose: [11, 31], underEyes: [18, 20], cheeks: [26, 30] } as const;
 const COLUMNS = { left: [1, 9], right: [23, 31], both: [1, 31] } as const;
 const BLACK_LEVEL = 5;
@@ -17,16 +13,18 @@ function cellsIn([top, bottom]: Span, [left, right]: Span): number[] {
   const across = right - left;
   return Array.from(
     { length: (bottom - top) * across },
-    (_, i) => (top + Math.floor(i / across)) * SIDE + left + (i % across),
+    (_, i) => (top + Math.floor(i / across)) * EYE_SQUARE_SIDE + left + (i % across),
   );
 }
 
-/** The models draw eyes on any face, also where none can be seen. */
-export function visibilityOf(image: RgbImage, [left, right]: Outlines): EyeVisibility {
-  const [from, to] = [left[0]!, right[0]!];
-  const side = distanceBetween(from, to);
-  const grey = toGrey(sample(image, regionAt(midpoint(from, to), side, side, angleOf(from, to)), SIDE));
-  const at = (cell: number): number => grey[3 * cell]!;
+/** Red counts for more than usual, as skin is brightest in it. */
+export function skinGreyAt(rgb: ArrayLike<number>, start: number): number {
+  return 0.4 * rgb[start]! + 0.5 * rgb[start + 1]! + 0.1 * rgb[start + 2]!;
+}
+
+/** Face models draw eyes also where none can be seen. `rgb` is the eye square, three bytes a pixel. */
+export function visibilityIn(rgb: ArrayLike<number>): EyeVisibility {
+  const at = (cell: number): number => skinGreyAt(rgb, 3 * cell);
 
   const brightness = (cells: number[]): number => sumOf(cells, at) / cells.length + BLACK_LEVEL;
   const lightIn = (columns: Span): number =>
@@ -42,6 +40,6 @@ export function visibilityOf(image: RgbImage, [left, right]: Outlines): EyeVisib
   return {
     light: Math.max(lightIn(COLUMNS.left), lightIn(COLUMNS.right)),
     // A sideways shake leaves the lids crisp, and smears each iris into what looks like lashes.
-    detail: Math.min(detailAlong(1), detailAlong(SIDE)),
+    detail: Math.min(detailAlong(1), detailAlong(EYE_SQUARE_SIDE)),
   };
 }
