@@ -25,43 +25,43 @@ export function libraryReducer(
 export const selectLibrary = (state: RootState): LibraryState => state.library;
 export const selectListing = (state: RootState): Listing | null => state.library.listing;
 
-const readerOf = perStore(() => ({ isStale: true, reading: null as Promise<Listing> | null }));
+const readerOf = perStore(() => ({ latest: null as Promise<Listing> | null, hasStarted: false }));
 
-/** The library as it is now: the listing at hand, or the one on its way. Rejects when it is out of reach. */
-export function currentListing(): AppThunk<Promise<Listing>> {
-  return async (dispatch, getState, { library }) => {
+/** One listing runs at a time. However many changes arrive during it, they cost one more. */
+function listAgain(): AppThunk<Promise<Listing>> {
+  return (dispatch, getState, { library }) => {
     const reader = readerOf(getState);
-    const known = selectListing(getState());
-    const onProgress = known ? undefined : (progress: Progress) => dispatch(libraryUpdated({ progress }));
+    if (reader.latest && !reader.hasStarted) return reader.latest;
 
-    async function read(): Promise<Listing> {
+    async function list(): Promise<Listing> {
+      reader.hasStarted = true;
       dispatch(libraryUpdated({ failure: null }));
+      const onProgress = (progress: Progress): void => void dispatch(libraryUpdated({ progress }));
       try {
-        // However many changes arrive during one listing, they cost one more.
-        for (;;) {
-          reader.isStale = false;
-          const listing = await library.list(onProgress);
-          dispatch(libraryUpdated({ listing, progress: null }));
-          if (!reader.isStale) return listing;
-        }
+        const listing = await library.list(selectListing(getState()) ? undefined : onProgress);
+        dispatch(libraryUpdated({ listing, progress: null }));
+        return listing;
       } catch (error) {
-        reader.isStale = true;
         dispatch(libraryUpdated({ failure: messageOf(error), progress: null }));
         throw error;
-      } finally {
-        reader.reading = null;
       }
     }
 
-    if (known && !reader.isStale && !reader.reading) return known;
-    return (reader.reading ??= read());
+    reader.hasStarted = false;
+    reader.latest = Promise.allSettled([reader.latest]).then(list);
+    return reader.latest;
   };
 }
 
-/** Lists the library again. A failure is kept in the state, for the screens to show. */
-export function refreshLibrary(): AppThunk {
+/** The library as it is now: the listing at hand, or the one on its way. Rejects when it is out of reach. */
+export function currentListing(): AppThunk<Promise<Listing>> {
   return (dispatch, getState) => {
-    readerOf(getState).isStale = true;
-    dispatch(currentListing()).catch(() => {});
+    const { latest } = readerOf(getState);
+    return latest && selectLibrary(getState()).failure === null ? latest : dispatch(listAgain());
   };
+}
+
+/** A failure is kept in the state, for the screens to show. */
+export function refreshLibrary(): AppThunk {
+  return (dispatch) => void dispatch(listAgain()).catch(() => {});
 }

@@ -30,7 +30,8 @@ export function DatePicker({ label, value, onChange, max = LATEST }: DateFieldPr
         borderRadius: radius.small,
         background: colors.fill,
         color: colors.text,
-        font: `${typeStyles.body.fontSize}px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
+        fontFamily: 'inherit',
+        fontSize: typeStyles.body.fontSize,
       }}
     />
   );

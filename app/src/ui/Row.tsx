@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { space } from './theme';
 import { Toggle } from './Toggle';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useLayout';
 
 interface Words {
   label: string;
@@ -23,20 +24,25 @@ function spoken({ label, detail, value }: Words): string {
 }
 
 function RowWords({ label, detail, value, icon, tone = 'text' }: Words): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const valueText = value !== undefined && (
+    <Text color="secondary" style={!hasLargeText && styles.value}>
+      {value}
+    </Text>
+  );
   return (
     <>
       {icon && <Icon icon={icon} color={tone === 'danger' ? 'danger' : 'accent'} />}
       <View style={styles.words}>
-        <View style={styles.line}>
-          <Text color={tone}>{label}</Text>
-          {value !== undefined && <Text color="secondary">{value}</Text>}
-        </View>
+        <Text color={tone}>{label}</Text>
+        {hasLargeText && valueText}
         {detail !== undefined && (
           <Text variant="detail" color="secondary">
             {detail}
           </Text>
         )}
       </View>
+      {!hasLargeText && valueText}
     </>
   );
 }
@@ -119,7 +125,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   words: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+  value: { maxWidth: '50%', textAlign: 'right' },
   tick: { width: 22 },
   untouchable: { pointerEvents: 'none' },
 });

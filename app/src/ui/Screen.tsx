@@ -21,6 +21,7 @@ export function Screen({ title, headerRight, ...page }: ScreenProps): ReactNode 
     navigation.setOptions({
       title,
       headerStyle: { backgroundColor },
+      contentStyle: { backgroundColor },
       headerRight: headerRight ? () => <View style={styles.buttons}>{headerRight}</View> : undefined,
     });
   }, [navigation, title, headerRight, backgroundColor]);

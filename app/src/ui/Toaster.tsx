@@ -17,6 +17,13 @@ export function Toaster(): ReactNode {
   // Below the navigation bar, so that Back stays within reach.
   const offset = { top: 60 };
   return (
-    <BurntToaster position="top-center" theme={scheme} offset={offset} mobileOffset={offset} toastOptions={{ style }} />
+    <BurntToaster
+      position="top-center"
+      theme={scheme}
+      offset={offset}
+      mobileOffset={offset}
+      toastOptions={{ style }}
+      style={{ fontFamily: 'inherit' }}
+    />
   );
 }

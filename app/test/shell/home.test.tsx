@@ -35,7 +35,7 @@ it('does not wait for the library or the store', async () => {
   expect(screen.getByText('Reading your library…')).toBeTruthy();
 });
 
-it('counts again when the library changes, with one more listing for a flurry of changes', async () => {
+it('counts again when the library changes, with one listing for a flurry of changes', async () => {
   const { platform } = await renderApp(library);
   await screen.findByText('14 photos');
   const list = jest.spyOn(platform.library, 'list');
@@ -46,7 +46,7 @@ it('counts again when the library changes, with one more listing for a flurry of
     }
   });
   expect(await screen.findByText('2 photos')).toBeTruthy();
-  expect(list).toHaveBeenCalledTimes(2);
+  expect(list).toHaveBeenCalledTimes(1);
 });
 
 it('says that the library is out of reach, and tries again', async () => {

@@ -80,3 +80,18 @@ it('says why shared photos could not be opened', async () => {
   expect(await screen.findByText("Couldn't open those photos. The disk is full.")).toBeTruthy();
   expect(screen.queryByRole('progressbar')).toBeNull();
 });
+
+it('opens a source while the library never stops changing', async () => {
+  const { platform } = await renderApp(library);
+  await press(/^Pick the best/);
+  await press('Garden, 2 photos', 'radio');
+  const listing = await platform.library.list();
+  let finishListing = () => {};
+  platform.library.list = () => new Promise((resolve) => (finishListing = () => resolve(listing)));
+
+  await act(async () => platform.reportLibraryChange());
+  await press('Next');
+  await act(async () => platform.reportLibraryChange());
+  await act(async () => finishListing());
+  expect((await openedSelection(platform))?.size).toBe(2);
+});

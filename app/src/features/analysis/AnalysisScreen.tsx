@@ -45,6 +45,7 @@ export function AnalysisScreen({ title, analysis, onCancel }: AnalysisScreenProp
   if (!progress || !headline) {
     return (
       <Screen title={title}>
+        <StayAwake />
         <ReadingLibrary progress={listing} />
       </Screen>
     );

@@ -1,7 +1,7 @@
 export const strings = {
   welcome: 'Keep the best of your photos',
   request: 'Photo Cleaner needs full access to your photo library to compare your shots.',
-  picks: { title: 'Pick the best', detail: 'Turn a whole trip into a post, a story or a book.' },
+  picks: { title: 'Pick the best', detail: 'Turn a whole trip into a post or a book.' },
   cleans: {
     title: 'Clean up safely',
     detail: 'Find copies and failed shots. Nothing is deleted until you approve it.',

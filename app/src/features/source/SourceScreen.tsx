@@ -74,6 +74,7 @@ function SourceTabs({ offers, span }: { offers: Offers; span: Days }): ReactNode
         <OfferGrid
           key={tab}
           label={strings.tabs[tab]}
+          shape={tab === 'trip' ? 'wide' : 'square'}
           offers={shown}
           chosen={chosen}
           onChoose={({ key }) => setChosenKeys({ ...chosenKeys, [tab]: key })}

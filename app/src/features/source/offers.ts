@@ -14,7 +14,7 @@ export interface Offer {
   key: string;
   name: string;
   details: string[];
-  cover: PhotoRef | undefined;
+  covers: PhotoRef[];
   source: Source;
 }
 
@@ -31,12 +31,12 @@ export interface Offers {
 }
 
 function* offerOf(key: string, name: string, source: Source, photos: readonly PhotoRef[]): Work<Offer> {
-  const [cover] = yield* coversOf(photos, 1);
+  const covers = yield* coversOf(photos, source.type === 'album' ? 1 : 3);
   const dates = source.type === 'trip' ? [dayRangeText(source.from, source.to)] : [];
   // A trip with no place is already named after its dates.
   const details = [...dates.filter((text) => text !== name), countText(photos.length, 'photo')];
   yield;
-  return { key, name, source, cover, details };
+  return { key, name, source, covers, details };
 }
 
 export function* offersOf({ photos, albums }: Listing): Work<Offers> {

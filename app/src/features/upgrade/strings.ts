@@ -23,10 +23,6 @@ export const strings = {
   nothingToRestore: 'No purchase of Pro was found for this account.',
   status: {
     pro: { label: 'Pro', value: 'Active' },
-    free: {
-      label: 'Free plan',
-      value: 'Upgrade',
-      detail: `Picks up to ${selectionSize}, cleans the last ${cleanupDays} days`,
-    },
+    free: { label: 'Free plan', value: 'Upgrade' },
   },
 } as const;
