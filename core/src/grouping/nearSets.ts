@@ -1,90 +1,87 @@
 import { NEAR_DISTANCE } from '../likeness/distance';
-import type { Shot } from '../model/lookAlikes';
-import { inCaptureOrder } from '../model/photo';
 import type { Distance } from '../ports';
 import { each, sorted, type Work } from '../work/slices';
 import { NEAR_MS } from './retakes';
+import { bestFirst, type Entrant } from './shotRank';
 
-export type Shots = [Shot, ...Shot[]];
+type NearSet = [best: Entrant, ...others: Entrant[]];
 
-/** The timeline is cut into stretches of this many shots, each with the sets whose best lies in it. */
-const STRETCH = 16;
+/** A shoot is cut into stretches of this many shots, each with the sets whose best lies in it. */
+const STRETCH = 8;
 /** With more shots than this within ten minutes on one side, comparing all with all would take quadratic time. */
 const CROWD = 640;
 /** In a crowd, a shot is compared with about this many sets, the nearest in capture order. */
-const SETS_IN_A_CROWD = 16;
-const COMPARISONS_AT_ONCE = 16;
+const SETS_IN_A_CROWD = 8;
+const COMPARISONS_AT_ONCE = 12;
 
-class Timeline {
-  private readonly stretches: (Shots[] | undefined)[];
+/** Shots in capture order, with no pause of over ten minutes, and the sets that they have formed so far. */
+class Shoot {
+  private readonly stretches: NearSet[][];
 
-  constructor(private readonly times: Float64Array) {
-    this.stretches = new Array<undefined>(Math.ceil(times.length / STRETCH)).fill(undefined);
+  constructor(private readonly entrants: readonly Entrant[]) {
+    this.stretches = Array.from({ length: Math.ceil(entrants.length / STRETCH) }, () => []);
   }
 
-  add(position: number, set: Shots): void {
-    (this.stretches[Math.floor(position / STRETCH)] ??= []).push(set);
+  add(position: number, set: NearSet): void {
+    this.stretches[Math.floor(position / STRETCH)]!.push(set);
   }
 
   /** The sets whose best was taken within ten minutes of the shot at this position. */
-  setsAround(position: number): Shots[] {
-    const { times } = this;
-    const time = times[position]!;
-    const isInTime = (at: number): boolean => at >= 0 && at < times.length && Math.abs(times[at]! - time) <= NEAR_MS;
-    const sets: Shots[] = [];
-    const collect = (stretch: number): void =>
-      this.stretches[stretch]?.forEach((set) => {
-        if (Math.abs(set[0].original.photo.createdAt - time) <= NEAR_MS) sets.push(set);
-      });
+  setsAround(position: number): NearSet[] {
+    const { entrants, stretches } = this;
+    const { time } = entrants[position]!;
+    const isInTime = (entrant: Entrant): boolean => Math.abs(entrant.time - time) <= NEAR_MS;
+    const reaches = (at: number): boolean => at >= 0 && at < entrants.length && isInTime(entrants[at]!);
+    const isCrowded = reaches(position - CROWD) || reaches(position + CROWD);
 
-    const isCrowded = isInTime(position - CROWD) || isInTime(position + CROWD);
     const home = Math.floor(position / STRETCH);
-    collect(home);
+    const sets = stretches[home]!.slice();
     for (let step = 1; step <= CROWD / STRETCH; step++) {
-      const goesBack = isInTime((home - step + 1) * STRETCH - 1);
-      const goesOn = isInTime((home + step) * STRETCH);
-      if (goesBack) collect(home - step);
-      if (goesOn) collect(home + step);
+      const goesBack = reaches((home - step + 1) * STRETCH - 1);
+      const goesOn = reaches((home + step) * STRETCH);
+      if (goesBack) sets.push(...stretches[home - step]!);
+      if (goesOn) sets.push(...stretches[home + step]!);
       if (!(goesBack || goesOn) || (isCrowded && sets.length >= SETS_IN_A_CROWD)) break;
     }
-    return sets;
+    return sets.filter((set) => isInTime(set[0]));
   }
 }
 
 /** Takes shots best first. Each joins the set whose best it is most like, or starts one, so likeness never chains. */
-export function* nearSets(ranked: readonly Shot[], distance: Distance): Work<Shots[]> {
-  const ranks: number[] = [];
-  yield* each(ranked, (_, rank) => ranks.push(rank));
-  const inTime = yield* sorted(ranks, (a, b) => inCaptureOrder(ranked[a]!.original.photo, ranked[b]!.original.photo));
-  const positions = new Uint32Array(ranked.length);
-  const times = new Float64Array(ranked.length);
-  yield* each(inTime, (rank, position) => {
-    positions[rank] = position;
-    times[position] = ranked[rank]!.original.photo.createdAt;
-  });
-
-  const timeline = new Timeline(times);
-  const sets: Shots[] = [];
+function* addSetsOfShoot(entrants: readonly Entrant[], distance: Distance, sets: NearSet[]): Work<void> {
+  const shoot = new Shoot(entrants);
+  const positions: number[] = [];
+  yield* each(entrants, (_, position) => positions.push(position));
   let steps = 0;
-  for (let rank = 0; rank < ranked.length; rank++) {
-    const shot = ranked[rank]!;
-    let nearest: Shots | undefined;
+  for (const position of yield* sorted(positions, (a, b) => bestFirst(entrants[a]!, entrants[b]!))) {
+    const entrant = entrants[position]!;
+    let nearest: NearSet | undefined;
     let least = NEAR_DISTANCE;
-    for (const set of timeline.setsAround(positions[rank]!)) {
-      const gap = distance(set[0].original.analysis, shot.original.analysis);
+    for (const set of shoot.setsAround(position)) {
+      const gap = distance(set[0].shot.original.analysis, entrant.shot.original.analysis);
       if (gap < least) {
         nearest = set;
         least = gap;
       }
       if (++steps % COMPARISONS_AT_ONCE === 0) yield;
     }
-    if (nearest) nearest.push(shot);
+    if (nearest) nearest.push(entrant);
     else {
-      const set: Shots = [shot];
+      const set: NearSet = [entrant];
       sets.push(set);
-      timeline.add(positions[rank]!, set);
+      shoot.add(position, set);
     }
     if (++steps % COMPARISONS_AT_ONCE === 0) yield;
+  }
+}
+
+/** From shots in capture order. A shot that is like no other is a set of one. */
+export function* nearSets(entrants: readonly Entrant[], distance: Distance): Work<NearSet[]> {
+  const sets: NearSet[] = [];
+  for (let start = 0, end = 1; end <= entrants.length; end++) {
+    if (end < entrants.length && entrants[end]!.time - entrants[end - 1]!.time <= NEAR_MS) continue;
+    yield* addSetsOfShoot(entrants.slice(start, end), distance, sets);
+    start = end;
   }
   return sets;
 }

@@ -1,104 +1,127 @@
-import { isSignature, PATTERN_ROW_BYTES, PATTERN_START, SIDE } from './signature';
+import { sumOf } from '../work/collections';
+import { isSignature, PATTERN_ROW_BYTES, PATTERN_START, SIDE, SIGNATURE_LENGTH } from './signature';
+
+/** A little over what half of all unrelated pairs reach. A typical retake reaches 15. */
+export const CHANCE_ALIGNMENT = 4.3;
 
 interface Region {
   top: number;
   bottom: number;
   /** One bit a column. */
   columns: number;
-  /** In bytes. Above 4, channels and rows are skipped by turns. */
+  /** In words. Above 1, channels and rows are skipped by turns. */
   stride: number;
 }
 
-/** How a region of one signature compares with the other, shifted. Only cells that stand out in both count. */
-interface Fit {
+interface Shift {
   right: number;
   down: number;
+}
+
+/** Only cells that stand out in both pictures are compared. */
+interface Tally {
   compared: number;
   opposed: number;
 }
 
-const FRAME: Region = { top: 0, bottom: SIDE, columns: 0xffff, stride: 4 };
-const SAMPLE: Region = { ...FRAME, stride: 16 };
+const FRAME: Region = { top: 0, bottom: SIDE, columns: 0xffff, stride: 1 };
+const SAMPLE: Region = { top: 0, bottom: SIDE, columns: 0xffff, stride: 4 };
 const QUARTERS: readonly Region[] = [0, SIDE / 2].flatMap((top) =>
-  [0x00ff, 0xff00].map((columns) => ({ top, bottom: top + SIDE / 2, columns, stride: 4 })),
+  [0x00ff, 0xff00].map((columns) => ({ top, bottom: top + SIDE / 2, columns, stride: 1 })),
 );
-/** A little over what half of all unrelated pairs reach. */
-export const CHANCE_ALIGNMENT = 4.3;
-
-const UNMOVED: Fit = { right: 0, down: 0, compared: 0, opposed: 0 };
-const REACH = SIDE / 4;
+const UNMOVED: Shift = { right: 0, down: 0 };
 /** Keeps a handful of agreeing cells in a plain frame from counting as a match. */
 const DOUBT_IN_CELLS = 20;
 
 const BIT_COUNTS = new Uint8Array(1 << SIDE);
 for (let bits = 1; bits < BIT_COUNTS.length; bits++) BIT_COUNTS[bits] = BIT_COUNTS[bits >> 1]! + (bits & 1);
 
-function fitAt(
-  a: Uint8Array,
-  b: Uint8Array,
-  { top, bottom, columns, stride }: Region,
-  right: number,
-  down: number,
-): Fit {
-  const start = PATTERN_START + Math.max(top, -down) * PATTERN_ROW_BYTES;
-  const end = PATTERN_START + Math.min(bottom, SIDE - down) * PATTERN_ROW_BYTES;
-  // The rows of b are read one byte up, so that one shift serves both directions.
-  const shift = 8 + right;
+// The pair under comparison. Signatures lie at any offset in the cache, so they are copied here to be read as words.
+const PAIR_BYTES = new Uint8Array(2 * SIGNATURE_LENGTH);
+const PAIR = new Int32Array(PAIR_BYTES.buffer);
+const WORDS = { start: PATTERN_START / 4, row: PATTERN_ROW_BYTES / 4, second: SIGNATURE_LENGTH / 4 };
+
+function loadPair(a: Uint8Array, b: Uint8Array): void {
+  // Regions are cut from the first, so without a fixed order the answer would depend on which is which.
+  let at = 0;
+  while (at < a.length - 1 && a[at] === b[at]) at++;
+  const isInOrder = a[at]! <= b[at]!;
+  PAIR_BYTES.set(isInOrder ? a : b, 0);
+  PAIR_BYTES.set(isInOrder ? b : a, SIGNATURE_LENGTH);
+}
+
+function tallyAt({ top, bottom, columns, stride }: Region, right: number, down: number): Shift & Tally {
+  const { start, row, second } = WORDS;
+  const words = PAIR;
+  const bitCounts = BIT_COUNTS;
+  const offset = second + down * row;
+  const raise = right < 0 ? -right : 0;
+  const lower = right < 0 ? 0 : right;
+  const overlap = columns & (0xffff >> lower);
   let compared = 0;
   let opposed = 0;
-  for (let i = start, j = start + down * PATTERN_ROW_BYTES; i < end; i += stride, j += stride) {
-    const inBoth = columns & (a[i]! | (a[i + 1]! << 8)) & (((b[j]! << 8) | (b[j + 1]! << 16)) >> shift);
-    const differing = (a[i + 2]! | (a[i + 3]! << 8)) ^ (((b[j + 2]! << 8) | (b[j + 3]! << 16)) >> shift);
-    compared += BIT_COUNTS[inBoth]!;
-    opposed += BIT_COUNTS[inBoth & differing]!;
+  const end = start + Math.min(bottom, SIDE - down) * row;
+  for (let i = start + Math.max(top, 0 - down) * row; i < end; i += stride) {
+    const a = words[i]!;
+    const b = (words[i + offset]! << raise) >> lower;
+    const inBoth = a & b & overlap;
+    compared += bitCounts[inBoth]!;
+    opposed += bitCounts[((a ^ b) >> SIDE) & inBoth]!;
   }
   return { right, down, compared, opposed };
 }
 
-function beyondChance({ compared, opposed }: Pick<Fit, 'compared' | 'opposed'>): number {
+function beyondChance({ compared, opposed }: Tally): number {
   return (compared - 2 * opposed) / Math.sqrt(compared + DOUBT_IN_CELLS);
 }
 
-function bestFitAround(a: Uint8Array, b: Uint8Array, region: Region, centre: Fit, reach: number, step: number): Fit {
-  let best = centre;
+function bestAround(centre: Shift, region: Region, reach: number, step: number): Shift & Tally {
+  let best: (Shift & Tally) | undefined;
   let most = -Infinity;
   for (let down = centre.down - reach; down <= centre.down + reach; down += step) {
     for (let right = centre.right - reach; right <= centre.right + reach; right += step) {
-      const fit = fitAt(a, b, region, right, down);
-      const alignment = beyondChance(fit);
+      const tally = tallyAt(region, right, down);
+      const alignment = beyondChance(tally);
       if (alignment > most) {
-        best = fit;
+        best = tally;
         most = alignment;
       }
     }
   }
-  return best;
+  return best!;
 }
 
-/** A glance at a quarter of the cells under small shifts. It rules out nine in ten unrelated pairs. */
-export function mayLineUp(a: Uint8Array, b: Uint8Array): boolean {
+/** Each quarter may shift one cell more, which allows for some zoom, tilt and parallax. */
+function tallyByQuarters(shift: Shift): Tally {
+  const parts = QUARTERS.map((quarter) => bestAround(shift, quarter, 1, 1));
+  return { compared: sumOf(parts, (part) => part.compared), opposed: sumOf(parts, (part) => part.opposed) };
+}
+
+/** Ever dearer searches. `mayGain` is the most that the searches after one are likely to add to it. */
+const SEARCHES: readonly { run: () => Shift & Tally; mayGain: number }[] = [
+  { run: () => tallyAt(FRAME, 0, 0), mayGain: 13 },
+  {
+    run() {
+      const { right, down } = bestAround(UNMOVED, SAMPLE, 2, 2);
+      return tallyAt(FRAME, right, down);
+    },
+    mayGain: 8,
+  },
+  { run: () => bestAround(UNMOVED, FRAME, SIDE / 4, 2), mayGain: 5.5 },
+];
+
+/** Whether two pictures, shifted by up to a third of the frame, agree further beyond chance than `needed`. */
+export function linesUp(a: Uint8Array, b: Uint8Array, needed: number): boolean {
   if (!isSignature(a) || !isSignature(b)) return false;
-  const { right, down } = bestFitAround(a, b, SAMPLE, UNMOVED, 2, 2);
-  return beyondChance(fitAt(a, b, FRAME, right, down)) > 3;
-}
-
-/**
- * How far beyond chance two signatures line up: about 4 for unrelated photos and 15 for a typical retake.
- * The frame may shift by about a third, and each quarter a little more, which allows for some zoom and tilt.
- */
-export function alignmentOf(a: Uint8Array, b: Uint8Array): number {
-  if (!isSignature(a) || !isSignature(b)) return 0;
-  // The quarters are those of the first signature, so the pair is put in a fixed order.
-  const differsAt = a.findIndex((value, i) => value !== b[i]);
-  if (differsAt >= 0 && a[differsAt]! > b[differsAt]!) return alignmentOf(b, a);
-
-  const rough = bestFitAround(a, b, FRAME, UNMOVED, REACH, 2);
-  const fine = bestFitAround(a, b, FRAME, rough, 1, 1);
-  const total = { compared: 0, opposed: 0 };
-  for (const quarter of QUARTERS) {
-    const fit = bestFitAround(a, b, quarter, fine, 1, 1);
-    total.compared += fit.compared;
-    total.opposed += fit.opposed;
+  loadPair(a, b);
+  let shift = UNMOVED;
+  let most = -Infinity;
+  for (const { run, mayGain } of SEARCHES) {
+    const found = run();
+    most = Math.max(most, beyondChance(found));
+    if (most > needed) return true;
+    if (most + mayGain < needed) return false;
+    shift = found;
   }
-  return beyondChance(total);
+  return beyondChance(tallyByQuarters(bestAround(shift, FRAME, 1, 1))) > needed;
 }

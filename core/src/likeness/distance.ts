@@ -1,5 +1,6 @@
+import type { Likeness } from '../model/analysis';
 import type { Distance } from '../ports';
-import { alignmentOf, CHANCE_ALIGNMENT, mayLineUp } from './alignment';
+import { CHANCE_ALIGNMENT, linesUp } from './alignment';
 import { SKETCH_LENGTH, sketchOf } from './sketch';
 
 export const NEAR_DISTANCE = 0.35;
@@ -48,9 +49,15 @@ export function wholePrintDistance(a: Int8Array, b: Int8Array): number {
   return distanceOver(SKETCH_LENGTH, a, b);
 }
 
+/** The gap between two prints, brought below `NEAR_DISTANCE` where the pictures line up, and above where they do not. */
+export function checkedByAlignment(gap: number, a: Likeness, b: Likeness, needed: number): number {
+  if (!linesUp(a.signature, b.signature, needed)) return Math.max(gap, NEAR_DISTANCE);
+  return NEAR_DISTANCE * Math.tanh(gap / NEAR_DISTANCE);
+}
+
 /** The more two prints differ, the better the pictures must line up. Past the bend, a change of light explains the gap. */
-const NEEDED = { bendGap: 0.53, atBend: 9.1, slopeBelow: 13, slopeAbove: 4.4 };
-const WORTH_ALIGNING_BELOW = 0.6;
+const NEEDED = { bendGap: 0.53, atBend: 9, slopeBelow: 13, slopeAbove: 4.4 };
+const WORTH_ALIGNING_BELOW = 0.9;
 
 function alignmentNeeded(gap: number): number {
   const slope = gap < NEEDED.bendGap ? NEEDED.slopeBelow : NEEDED.slopeAbove;
@@ -59,12 +66,11 @@ function alignmentNeeded(gap: number): number {
 
 const plainnessOf = (print: Int8Array): number => (print[SKETCH_LENGTH] ?? 0) / STEPS_PER_UNIT;
 
-/** The distance between the prints, moved across `NEAR_DISTANCE` where the way that the pictures line up says so. */
+/** For the computer's prints. */
 export const distance: Distance = (a, b) => {
   const estimate = printDistance(a.featurePrint, b.featurePrint);
-  if (estimate >= WORTH_ALIGNING_BELOW && !mayLineUp(a.signature, b.signature)) return estimate;
+  if (estimate >= WORTH_ALIGNING_BELOW) return estimate;
   const gap = wholePrintDistance(a.featurePrint, b.featurePrint);
   const needed = alignmentNeeded(Math.sqrt(gap * gap + plainnessOf(a.featurePrint) * plainnessOf(b.featurePrint)));
-  const alignment = alignmentOf(a.signature, b.signature);
-  return alignment > needed ? Math.min(gap, (NEAR_DISTANCE * needed) / alignment) : Math.max(gap, NEAR_DISTANCE);
+  return checkedByAlignment(gap, a, b, needed);
 };

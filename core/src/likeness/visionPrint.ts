@@ -1,13 +1,14 @@
 import type { Distance } from '../ports';
-import { alignmentOf, CHANCE_ALIGNMENT } from './alignment';
-import { NEAR_DISTANCE, printDistance, printFrom, wholePrintDistance } from './distance';
+import { CHANCE_ALIGNMENT } from './alignment';
+import { checkedByAlignment, NEAR_DISTANCE, printDistance, printFrom, wholePrintDistance } from './distance';
 
 /** Beyond this, the estimate is not wrong enough to hide a retake. */
-const WORTH_ALIGNING_BELOW = 0.7;
+const WORTH_ALIGNING_BELOW = 0.65;
 /** Above anything that unrelated photos were seen to reach. */
 const SURE_ALIGNMENT = 12;
-/** Vision's print drifts when a frame is shaken, so a sure match is allowed a gap of 0.6. */
-const SHAKE_DISCOUNT = NEAR_DISTANCE / 0.6;
+const SURE_GAP = NEAR_DISTANCE / 2;
+/** Vision's print drifts when a frame is shaken, so pictures that surely line up may be this far apart. */
+const SHAKEN_GAP = 0.55;
 
 /** From revision 2 of Vision's feature print: 768 numbers, of unit length. Its distances are kept as they are. */
 export function fromVisionPrint(values: Float32Array): Int8Array {
@@ -20,8 +21,6 @@ export const visionDistance: Distance = (a, b) => {
   if (estimate >= WORTH_ALIGNING_BELOW) return estimate;
   const gap = wholePrintDistance(a.featurePrint, b.featurePrint);
   // Aligning is slow without a JIT, and could not change these verdicts.
-  if (gap < NEAR_DISTANCE / 2 || gap * SHAKE_DISCOUNT >= NEAR_DISTANCE) return gap;
-  const alignment = alignmentOf(a.signature, b.signature);
-  if (alignment >= SURE_ALIGNMENT) return gap * SHAKE_DISCOUNT;
-  return alignment > CHANCE_ALIGNMENT ? gap : Math.max(gap, NEAR_DISTANCE);
+  if (gap < SURE_GAP || gap >= SHAKEN_GAP) return gap;
+  return checkedByAlignment(gap, a, b, gap < NEAR_DISTANCE ? CHANCE_ALIGNMENT : SURE_ALIGNMENT);
 };
