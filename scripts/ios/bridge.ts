@@ -1,4 +1,5 @@
 // No compiler sees both sides of the bridge, so each is boiled down to the same lines of text, and those are compared.
+import { EYE_SQUARE_SIDE } from '@photo-cleaner/core/scoring/eyeVisibility';
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -37,6 +38,7 @@ export function describeSwift(swift: string): string[] {
   assert.equal(functions.length, captures(swift, /Function\("/g).length, 'A Swift function is of an unknown form.');
   return [
     ...captures(swift, /\bName\("(\w+)"\)/g).map(([name]) => `module ${name}`),
+    ...captures(swift, /let (eyeSquareSide = \d+)/g).flat(),
     ...functions.map(describeFunction),
     ...captures(swift, /Prop\("(\w+)"\) \{ \(view: (\w+), \w+: (\w+)\)/g).map(
       ([name, view, type]) => `${view}Props.${name}: ${kindOf(type)}`,
@@ -76,6 +78,7 @@ export function describeTypeScript(): string[] {
   const loader = readFileSync(join(MODULE, 'src/native.ts'), 'utf8');
   return [
     ...captures(loader, /requireNative\w+<.+>\('(\w+)'\)/g).map(([name]) => `module ${name}`),
+    `eyeSquareSide = ${EYE_SQUARE_SIDE}`,
     ...declared.flatMap((symbol) => {
       const type = checker.getDeclaredTypeOfSymbol(symbol);
       const values = type.isUnion() ? type.types.filter((each) => each.isStringLiteral()) : [];

@@ -49,7 +49,10 @@ it.each<[string, (row: number) => boolean, number | null]>([
   const eyeAt = (left: number) => ({
     outline: [0, 20, 40, 60, 40, 20].map((x, i) => ({ x: left + x, y: i > 3 ? 101 : 100 })),
   });
-  const eyeSquare = Uint8Array.from({ length: 3 * 32 * 32 }, (_, i) => (isDark(Math.floor(i / 96)) ? 20 : 180));
+  const eyeSquare = Uint8Array.from({ length: 3 * 32 * 32 }, (_, i) => {
+    const [row, column] = [Math.floor(i / 96), Math.floor(i / 3) % 32];
+    return isDark(row) && (column < 10 || column > 21) ? 20 : 180;
+  });
   const box = { x: 0.3, y: 0.3, width: 0.3, height: 0.4 };
   const face = { box, widthInPixels: 300, confidence: 1, yaw: 0, pitch: 0, eyes: [eyeAt(50), eyeAt(170)], eyeSquare };
   const { analyzer } = await launch({ assets: [anAsset('portrait', { faces: [face] })] });

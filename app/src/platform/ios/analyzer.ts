@@ -2,11 +2,11 @@ import { fromVisionPrint, visionDistance } from '@photo-cleaner/core/likeness/vi
 import type { Likeness, PhotoScores } from '@photo-cleaner/core/model/analysis';
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import type { Analyzer, Unanalysable } from '@photo-cleaner/core/ports';
+import { visibilityIn } from '@photo-cleaner/core/scoring/eyeVisibility';
 import { score, SCORING_REVISION } from '@photo-cleaner/core/scoring/score';
 import DataLoader from 'dataloader';
 import type { MeasuringFailure, MeasuringResult, PhotoEngine } from '../../../modules/photo-engine/src/types';
 import { rethrowAsSentence } from './engineErrors';
-import { visibilityIn } from './eyeVisibility';
 
 const BATCH_SIZE = 8;
 /** Enough that the device has the next batch to measure while this thread scores the last. */
