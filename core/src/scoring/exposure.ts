@@ -4,7 +4,7 @@ import { curve } from './ramp';
 type Histogram = PixelMeasurements['histogram'];
 
 const LEVELS_IN_TONE = 256 / TONES;
-export const CLIPPED_FROM = 248;
+const CLIPPED_FROM = 248;
 
 // Night and snow are dark and bright on purpose, so tones alone never bring a photo down to the failed mark.
 // prettier-ignore
@@ -12,8 +12,8 @@ const BY_MEAN_GREY = [[0, 0.2], [90, 1], [165, 1], [255, 0.4]] as const;
 // prettier-ignore
 const BY_CLIPPED_SHARE = [[0.02, 1], [0.6, 0.4]] as const;
 
-export function shareDarkerThan(grey: number, histogram: Histogram): number {
-  return meanOver(histogram, (level) => Number(level < grey));
+export function clippedShare(histogram: Histogram): number {
+  return meanOver(histogram, (level) => Number(level >= CLIPPED_FROM));
 }
 
 export function meanGrey(histogram: Histogram): number {
@@ -31,6 +31,5 @@ function meanOver(histogram: Histogram, valueOf: (level: number) => number): num
 }
 
 export function exposureOf(histogram: Histogram): number {
-  const clipped = 1 - shareDarkerThan(CLIPPED_FROM, histogram);
-  return curve(meanGrey(histogram), BY_MEAN_GREY) * curve(clipped, BY_CLIPPED_SHARE);
+  return curve(meanGrey(histogram), BY_MEAN_GREY) * curve(clippedShare(histogram), BY_CLIPPED_SHARE);
 }

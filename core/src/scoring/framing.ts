@@ -7,7 +7,7 @@ const HALF_GONE = -0.4;
 const OFF_CENTRE = { wellPlaced: 0.2, jammed: 0.42 } as const;
 const CLEAR_OF_EDGE = 0.12;
 /** The most that each fault takes off. What draws the eye is a guess, so it costs less than a face does. */
-const COST = { cutFace: 0.6, jammed: 0.4 } as const;
+const COST = { cutFace: 0.7, jammed: 0.3 } as const;
 
 export function framingOf(faces: readonly Face[], salientBox: Box | null): number {
   const boxes = faces.map(({ box }) => box);

@@ -1,3 +1,4 @@
+import { sumOf } from '../work/collections';
 import { NEAR_STEPS, STEPS, THUMBNAIL_SIDE, type PixelMeasurements } from './measurements';
 
 /** Crispness is the logarithm of bend over slope: blur flattens an edge's bend faster than its slope. */
@@ -27,6 +28,7 @@ export interface Tile {
 const FAINT = { near: 32, far: 4 } as const;
 /** The same edge bends more along a slanted step, which is longer. */
 const SLANT_ALLOWANCE = STEPS.map(([x, y]) => (Math.max(Math.abs(x), y) / Math.hypot(x, y)) ** 1.15);
+const EMPTY_BELOW_SHARE_OF_HIGHEST = 0.12;
 
 export function tilesOf(pixels: PixelMeasurements): Tile[] {
   const { thumbnail, columns, rows, darkest, medians, brightest, slopes, bends } = pixels;
@@ -74,12 +76,26 @@ export function tilesOf(pixels: PixelMeasurements): Tile[] {
   return tiles;
 }
 
+/** Sky, walls and shadows say nothing of focus. */
+export function withoutEmpty(tiles: readonly Tile[]): Tile[] {
+  return withContrast(tiles, EMPTY_BELOW_SHARE_OF_HIGHEST);
+}
+
+export function withContrast(tiles: readonly Tile[], shareOfHighest: number): Tile[] {
+  const least = shareOfHighest * highestContrast(tiles);
+  return tiles.filter(({ contrast }) => contrast >= least);
+}
+
 export function highestContrast(tiles: readonly Tile[]): number {
   return tiles.reduce((highest, { contrast }) => Math.max(highest, contrast), 0);
 }
 
 export function darkestGrey(tiles: readonly Tile[]): number {
   return tiles.reduce((lowest, { darkest }) => Math.min(lowest, darkest), 255);
+}
+
+export function meanOf(tiles: readonly Tile[], valueOf: (tile: Tile) => number): number {
+  return sumOf(tiles, valueOf) / tiles.length;
 }
 
 export function shareOf(tiles: readonly Tile[], holds: (tile: Tile) => boolean): number {
