@@ -8,7 +8,7 @@ type CachePorts = Pick<Ports, 'analyzer' | 'cache'>;
 
 export type Findings = Map<PhotoRef, Finding>;
 
-const READ_AT_ONCE = 2_000;
+const READ_AT_ONCE = 1_000;
 
 /** What is cached and still holds. */
 export async function recall(

@@ -1,6 +1,6 @@
 import type { PhotoRef } from '../model/photo';
 import { DAY } from '../model/time';
-import { addTo } from '../work/collections';
+import { addTo, groupBy } from '../work/collections';
 import { each, type Work } from '../work/slices';
 import { kmBetween, positionOf } from './geo';
 
@@ -26,13 +26,17 @@ export function* photosAtHome(timeline: readonly PhotoRef[]): Work<Set<PhotoRef>
   const weekOf = (photo: PhotoRef): number => Math.floor(photo.createdAt / WEEK);
   const cells = [...byCell.values()].map((photos) => ({
     photos,
+    latitude: Math.round(photos[0]!.location!.lat),
     position: positionOf(photos[0]!.location!),
     weeks: [...new Set(photos.map(weekOf))],
   }));
 
+  const byLatitude = groupBy(cells, ({ latitude }) => latitude);
   const atHome = new Set<PhotoRef>();
   for (const cell of cells) {
-    const around = cells.filter((other) => kmBetween(cell.position, other.position) <= HOME_RADIUS_KM);
+    const around = [-1, 0, 1]
+      .flatMap((north) => byLatitude.get(cell.latitude + north) ?? [])
+      .filter((other) => kmBetween(cell.position, other.position) <= HOME_RADIUS_KM);
     const weeksAround = [...new Set(around.flatMap(({ weeks }) => weeks))];
     const livedThere = (week: number): boolean =>
       weeksAround.filter((other) => Math.abs(other - week) <= WEEKS_EITHER_SIDE).length >= WEEKS_AT_HOME;
