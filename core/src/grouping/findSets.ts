@@ -4,8 +4,7 @@ import type { Distance } from '../ports';
 import { addTo } from '../work/collections';
 import { each, sorted, type Work } from '../work/slices';
 import { collapseCopies } from './collapseCopies';
-import { nearSets } from './nearSets';
-import { isToldByItsLook } from './retakes';
+import { canBeARetake, nearSets } from './nearSets';
 import { bestFirst, byQuality, entrantsInCaptureOrder, type Entrant } from './shotRank';
 
 const burstIdOf = ({ shot }: Entrant): string | null => shot.original.photo.burstId;
@@ -34,7 +33,7 @@ export function* findSets(photos: readonly JudgedPhoto[], distance: Distance): W
   const comparable: Entrant[] = [];
   yield* each(entrants, (entrant) => {
     if (bursts.has(burstIdOf(entrant))) return;
-    if (isToldByItsLook(entrant.shot.original)) comparable.push(entrant);
+    if (canBeARetake(entrant.shot.original)) comparable.push(entrant);
     else addSet('single', [entrant]);
   });
   yield* each(yield* nearSets(comparable, distance), (ranked) => addSet(ranked.length > 1 ? 'near' : 'single', ranked));

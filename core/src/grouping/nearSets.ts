@@ -1,10 +1,14 @@
 import { NEAR_DISTANCE } from '../likeness/distance';
+import type { JudgedPhoto } from '../model/analysis';
+import { hasSubtype } from '../model/photo';
+import { MINUTE } from '../model/time';
 import type { Distance } from '../ports';
 import { each, sorted, type Work } from '../work/slices';
-import { NEAR_MS } from './retakes';
 import { bestFirst, type Entrant } from './shotRank';
 
 type NearSet = [best: Entrant, ...others: Entrant[]];
+
+const NEAR_MS = 10 * MINUTE;
 
 /** A shoot is cut into stretches of this many shots, each with the sets whose best lies in it. */
 const STRETCH = 8;
@@ -13,6 +17,11 @@ const CROWD = 640;
 /** In a crowd, a shot is compared with about this many sets, the nearest in capture order. */
 const SETS_IN_A_CROWD = 8;
 const COMPARISONS_AT_ONCE = 12;
+
+/** Screenshots, pages and dark or blank frames look alike while holding different things. */
+export function canBeARetake({ photo, analysis }: JudgedPhoto): boolean {
+  return analysis.content === 'scene' && !hasSubtype(photo, 'screenshot');
+}
 
 /** Shots in capture order, with no pause of over ten minutes, and the sets that they have formed so far. */
 class Shoot {

@@ -5,24 +5,26 @@ import { haveDifferentCaptureTimes, subSecondsOf } from './captureTime';
 import { formatOf } from './fileFormat';
 
 const SIZE_SPREAD_OF_FRAMES = 0.15;
+/** How far saving again can move a score. An export, which has fewer pixels or less metadata, may be sharpened. */
+const SCORE_DRIFT = { sharpness: 0.1, sharpnessOfExport: 0.3, eyesOpen: 0.4 };
 
 /** Resizing rounds a side by up to a pixel. Any more is a crop. */
 function haveSameShape(a: PhotoRef, b: PhotoRef): boolean {
   return Math.abs(a.width * b.height - b.width * a.height) <= Math.max(a.width + a.height, b.width + b.height);
 }
 
-/** As two frames from one camera are. */
-function areSavedAlike(a: PhotoRef, b: PhotoRef): boolean {
-  const sizesTellNothing =
-    a.isByteSizeEstimated || b.isByteSizeEstimated || (hasSubtype(a, 'live') && hasSubtype(b, 'live'));
+function carryTheSame(a: PhotoRef, b: PhotoRef): boolean {
   return (
     a.width === b.width &&
     a.hasCameraTime === b.hasCameraTime &&
     a.metadataCount === b.metadataCount &&
-    (sizesTellNothing ||
-      Math.abs(a.byteSize - b.byteSize) <= SIZE_SPREAD_OF_FRAMES * Math.max(a.byteSize, b.byteSize)) &&
     formatOf(a) === formatOf(b)
   );
+}
+
+function areCompressedDifferently(a: PhotoRef, b: PhotoRef): boolean {
+  if (a.isByteSizeEstimated || b.isByteSizeEstimated || (hasSubtype(a, 'live') && hasSubtype(b, 'live'))) return false;
+  return Math.abs(a.byteSize - b.byteSize) > SIZE_SPREAD_OF_FRAMES * Math.max(a.byteSize, b.byteSize);
 }
 
 function measureExactlyAlike(a: PhotoAnalysis, b: PhotoAnalysis): boolean {
@@ -36,7 +38,21 @@ function measureExactlyAlike(a: PhotoAnalysis, b: PhotoAnalysis): boolean {
 /** A blink on a tripod is too small for a signature, so a copy must also show a sign of having been saved again. */
 function mayBeTwoFrames(a: JudgedPhoto, b: JudgedPhoto): boolean {
   const shareAnInstant = subSecondsOf(a.photo) > 0 && subSecondsOf(a.photo) === subSecondsOf(b.photo);
-  return !shareAnInstant && areSavedAlike(a.photo, b.photo) && !measureExactlyAlike(a.analysis, b.analysis);
+  return (
+    !shareAnInstant &&
+    carryTheSame(a.photo, b.photo) &&
+    !areCompressedDifferently(a.photo, b.photo) &&
+    !measureExactlyAlike(a.analysis, b.analysis)
+  );
+}
+
+/** Blur and blinks are too fine for a signature, and copies are not ranked by score: the worse one might be kept. */
+function scoreDifferently(a: JudgedPhoto, b: JudgedPhoto): boolean {
+  if (a.analysis.preview === 'tooSmall' || b.analysis.preview === 'tooSmall') return carryTheSame(a.photo, b.photo);
+  const drift = carryTheSame(a.photo, b.photo) ? SCORE_DRIFT.sharpness : SCORE_DRIFT.sharpnessOfExport;
+  if (Math.abs(a.analysis.sharpness - b.analysis.sharpness) > drift) return true;
+  const [first, second] = [a.analysis.eyesOpen, b.analysis.eyesOpen];
+  return first !== null && second !== null && Math.abs(first - second) > SCORE_DRIFT.eyesOpen;
 }
 
 /** Two scans of one form differ only in small print. Two photos of a page also differ in light and angle. */
@@ -52,12 +68,8 @@ export function areSeparateCaptures(a: PhotoRef, b: PhotoRef): boolean {
 /** How far apart two files are that could be one picture, resized, recompressed or converted. Otherwise infinity. */
 export function copyError(a: JudgedPhoto, b: JudgedPhoto): number {
   if (areSeparateCaptures(a.photo, b.photo) || !haveSameShape(a.photo, b.photo)) return Infinity;
-  if (!canBeToldBySignature(a, b) || !canBeToldBySignature(b, a) || mayBeTwoFrames(a, b)) return Infinity;
+  if (!canBeToldBySignature(a, b) || !canBeToldBySignature(b, a)) return Infinity;
+  if (scoreDifferently(a, b) || mayBeTwoFrames(a, b)) return Infinity;
   const isSameSize = a.photo.width === b.photo.width && a.analysis.preview === 'full' && b.analysis.preview === 'full';
   return resavingError(a.analysis.signature, b.analysis.signature, isSameSize ? 'sameSize' : 'resized');
-}
-
-/** What holds between an original and each copy of it that is not the same bytes. */
-export function areResavedCopies(a: JudgedPhoto, b: JudgedPhoto): boolean {
-  return copyError(a, b) < Infinity;
 }
