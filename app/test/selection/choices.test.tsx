@@ -154,11 +154,11 @@ it('hides the slider on the free tier, and offers Upgrade for a book', async () 
 it('counts the picks of each day as the size moves, and sections the grid by them', async () => {
   await pickFromAlbum();
   await press('Best', 'radio');
-  expect(screen.getByLabelText('May 11, Lisbon, 9 of 10 photos chosen')).toBeTruthy();
+  expect(screen.getByLabelText('May 11, Lisbon, 9 of 10 chosen')).toBeTruthy();
 
   await typeSize('13');
   await press('By day', 'switch');
-  expect(screen.getByLabelText('May 11, Lisbon, 2 of 10 photos chosen')).toBeTruthy();
+  expect(screen.getByLabelText('May 11, Lisbon, 2 of 10 chosen')).toBeTruthy();
   expect(screen.getByText('May 10, 2024 · 11 photos')).toBeTruthy();
   expect(screen.getByText('May 11, 2024 · 2 photos')).toBeTruthy();
 });

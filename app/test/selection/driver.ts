@@ -11,7 +11,7 @@ import { press, renderApp } from '../support/renderApp';
 export const BEST_OF_BURST = 'burst-6';
 export const WORST = 'photo-49';
 
-/** An album of 60 over five days: `photo-0` to `photo-49`, each less sharp than the last, and a burst of 10 that beats them all. */
+/** Over five days, `photo-0` to `photo-49`, each less sharp than the last, and a burst of 10 that beats them all. */
 export function anAlbum() {
   const inAlbum = { albumIds: ['holiday'], location: LISBON };
   const singles = Array.from({ length: 50 }, (_, i) =>
@@ -94,10 +94,16 @@ export function shownIds(...states: string[]) {
 export const chosenIds = () => shownIds('Chosen', 'Kept');
 export const tileOf = (id: string) => screen.getByLabelText(new RegExp(`, ${id}\\.jpg, `));
 
+export async function scrollListOf(item: ReturnType<typeof dial>, contentOffset: { x: number; y: number }) {
+  let list = item;
+  while (list.type !== 'RCTScrollView') list = list.parent!;
+  await fireEvent.scroll(list, { nativeEvent: { contentOffset } });
+}
+
 export async function scrollTo(id: string) {
   for (let y = 400; !shownIds().includes(id); y += 400) {
     expect(y).toBeLessThan(4000);
-    await fireEvent.scroll(tileOf(shownIds()[0]!), { nativeEvent: { contentOffset: { x: 0, y } } });
+    await scrollListOf(tileOf(shownIds()[0]!), { x: 0, y });
   }
 }
 

@@ -1,7 +1,7 @@
 import { expect, it } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { press } from '../support/renderApp';
-import { anAlbum, BEST_OF_BURST, chosenIds, pickFromAlbum, shownIds, tileOf } from './driver';
+import { anAlbum, BEST_OF_BURST, chosenIds, pickFromAlbum, scrollListOf, shownIds, tileOf } from './driver';
 
 const expectOnStage = (...ids: string[]) =>
   waitFor(() =>
@@ -39,9 +39,7 @@ it('compares two frames, marks closed eyes, and makes the other frame the keeper
   await press('Compare');
   await expectOnStage(BEST_OF_BURST, 'burst-0');
 
-  await fireEvent.scroll(screen.getByRole('radio', { name: /^Frame 2,/ }), {
-    nativeEvent: { contentOffset: { x: 600, y: 0 } },
-  });
+  await scrollListOf(screen.getByRole('radio', { name: /^Frame 2,/ }), { x: 600, y: 0 });
   await press('Frame 10, Not chosen, Eyes closed', 'radio');
   expect(await screen.findByRole('button', { name: 'Eyes closed, Face 2, Frame 10' })).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Face 1, Frame 10' })).toBeTruthy();

@@ -1,7 +1,8 @@
 import type { AssetId } from '@photo-cleaner/core/model/photo';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ShortcutsSheet } from '../../ui/keyboard/ShortcutsSheet';
 import type { Shortcut } from '../../ui/keyboard/useShortcuts';
+import type { OverlayProps } from '../../ui/Overlay';
 import { SizeSheet } from './dial/SizeSheet';
 import type { GridControl } from './grid/useGrid';
 import { SaveAlbumSheet } from './output/SaveAlbumSheet';
@@ -13,8 +14,12 @@ import type { Editor } from './useEditor';
 export type Overlay =
   { kind: 'menu' | 'viewer'; assetId: AssetId } | { kind: 'size'; digits: string } | { kind: 'album' | 'shortcuts' };
 
+export interface EditorSheetProps extends Pick<OverlayProps, 'isOpen' | 'onClose' | 'onClosed'> {
+  editor: Editor;
+}
+
 interface OverlaysProps {
-  overlay: Overlay | null;
+  overlay: Overlay;
   onChange: (overlay: Overlay | null) => void;
   editor: Editor;
   grid: GridControl;
@@ -22,37 +27,31 @@ interface OverlaysProps {
 }
 
 export function Overlays({ overlay, onChange, editor, grid, shortcuts }: OverlaysProps): ReactNode {
-  const close = (): void => onChange(null);
+  const [exit, setExit] = useState<{ from: Overlay; to: Overlay | null }>();
+  const sheet = {
+    editor,
+    isOpen: exit?.from !== overlay,
+    onClose: () => setExit({ from: overlay, to: null }),
+    onClosed: () => onChange(exit?.to ?? null),
+  };
 
   function leaveViewer(assetId: AssetId): void {
-    close();
+    onChange(null);
     grid.reveal({ assetId });
   }
 
-  function resize(size: number | null): void {
-    close();
-    if (size !== null) editor.edit({ kind: 'size', size });
-  }
-
-  switch (overlay?.kind) {
-    case 'menu':
-      return (
-        <PinMenu
-          assetId={overlay.assetId}
-          editor={editor}
-          onView={() => onChange({ ...overlay, kind: 'viewer' })}
-          onClosed={close}
-        />
-      );
+  switch (overlay.kind) {
+    case 'menu': {
+      const viewer: Overlay = { ...overlay, kind: 'viewer' };
+      return <PinMenu {...sheet} assetId={overlay.assetId} onView={() => setExit({ from: overlay, to: viewer })} />;
+    }
     case 'viewer':
       return <SelectionViewer firstId={overlay.assetId} items={grid.items} editor={editor} onClose={leaveViewer} />;
     case 'size':
-      return <SizeSheet digits={overlay.digits} size={editor.size} total={editor.total} onClosed={resize} />;
+      return <SizeSheet {...sheet} digits={overlay.digits} />;
     case 'album':
-      return <SaveAlbumSheet picks={editor} onClosed={close} />;
+      return <SaveAlbumSheet {...sheet} />;
     case 'shortcuts':
-      return <ShortcutsSheet shortcuts={shortcuts} isOpen onClose={close} />;
-    default:
-      return null;
+      return <ShortcutsSheet shortcuts={shortcuts} isOpen onClose={() => onChange(null)} />;
   }
 }

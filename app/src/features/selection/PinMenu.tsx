@@ -3,7 +3,7 @@ import type { AssetId } from '@photo-cleaner/core/model/photo';
 import { dayText, localDay } from '@photo-cleaner/core/model/time';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Row';
@@ -12,46 +12,39 @@ import { Text } from '../../ui/Text';
 import { radius, space } from '../../ui/theme';
 import { Thumbnail } from '../../ui/Thumbnail';
 import { pinActions } from './actions';
+import type { EditorSheetProps } from './Overlays';
 import { BADGES, reasonFor, standingOf } from './standing';
 import { strings } from './strings';
-import type { Editor } from './useEditor';
 
 const THUMBNAIL = 88;
 
-interface PinMenuProps {
+interface PinMenuProps extends EditorSheetProps {
   assetId: AssetId;
-  editor: Editor;
   onView: () => void;
-  onClosed: () => void;
 }
 
-/** What a long press opens. The choice takes effect once the sheet has gone, in plain view and free to open Upgrade. */
-export function PinMenu({ assetId, editor, onView, onClosed }: PinMenuProps): ReactNode {
-  const [leaving, setLeaving] = useState<{ choice?: () => void } | null>(null);
+/** What a long press opens. */
+export function PinMenu({ assetId, editor, onView, ...sheet }: PinMenuProps): ReactNode {
   const candidate = editor.picker.find(assetId);
   if (!candidate) return null;
 
   const { photo } = candidate.judged;
+  const standing = standingOf(assetId, editor);
   const lookAlikes = photosIn(candidate.set).length - 1;
   const view =
     lookAlikes > 0 ? { icon: Columns2, label: strings.compare(lookAlikes) } : { icon: Maximize2, label: strings.view };
 
-  function finish(): void {
-    onClosed();
-    leaving?.choice?.();
+  function choose(pin: () => void): void {
+    sheet.onClose();
+    pin();
   }
 
   return (
-    <Sheet
-      title={dayText(localDay(photo))}
-      isOpen={!leaving}
-      onClose={() => setLeaving(leaving ?? {})}
-      onClosed={finish}
-    >
+    <Sheet {...sheet} title={dayText(localDay(photo))}>
       <View style={styles.photo}>
         <Thumbnail photo={photo} size={THUMBNAIL} style={styles.thumbnail} />
         <View accessible style={styles.facts}>
-          <Badge {...BADGES[standingOf(assetId, editor)]} tone="quiet" />
+          <Badge {...BADGES[standing]} tone="quiet" />
           <Text>{reasonFor(assetId, editor)}</Text>
           <Text variant="caption" color="secondary" numberOfLines={1}>
             {photo.fileName}
@@ -59,17 +52,17 @@ export function PinMenu({ assetId, editor, onView, onClosed }: PinMenuProps): Re
         </View>
       </View>
       <View style={styles.choices}>
-        {pinActions(assetId, editor).map(({ kind, label, icon, isDisabled, onPress }) => (
+        {pinActions(assetId, standing, editor.edit).map(({ kind, label, icon, isDisabled, onPress }) => (
           <Row
             key={kind}
             label={label}
             detail={strings.pinEffects[kind]}
             icon={icon}
             isDisabled={isDisabled}
-            onPress={() => setLeaving({ choice: onPress })}
+            onPress={() => choose(onPress)}
           />
         ))}
-        <Row {...view} onPress={() => setLeaving({ choice: onView })} />
+        <Row {...view} onPress={onView} />
       </View>
     </Sheet>
   );

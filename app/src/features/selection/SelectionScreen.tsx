@@ -8,6 +8,7 @@ import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/States';
 import { AnalysisScreen } from '../analysis/AnalysisScreen';
 import { useAnalysis, type JobOptions } from '../analysis/useAnalysis';
+import { UnjudgedNote } from '../viewer/UnjudgedNote';
 import { openSelection, type OpenSource } from './openSelection';
 import { selectSelection } from './selectionsSlice';
 import { SourceNotes } from './SourceNotes';
@@ -15,13 +16,13 @@ import { strings } from './strings';
 import { useFreshSource } from './useFreshSource';
 import { Workspace } from './Workspace';
 
-function NothingToPick({ reason, notes }: { reason: string; notes?: ReactNode }): ReactNode {
+function NothingToPick({ reason, children }: { reason: string; children?: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const action = { label: strings.goBack, onPress: () => navigation.goBack() };
   return (
     <Screen title={strings.title}>
-      {notes}
       <EmptyState icon={ImageOff} title={reason} message={strings.emptyAdvice} action={action} />
+      {children}
     </Screen>
   );
 }
@@ -30,8 +31,16 @@ function OpenSelection({ id, first }: { id: string; first: OpenSource }): ReactN
   const { source, refresh } = useFreshSource(id, first);
   const selection = useAppSelector((state) => selectSelection(state, id));
   const notes = <SourceNotes source={source} refresh={refresh} />;
-  if (!selection || source.picker.photos.length === 0) return <NothingToPick reason={NO_PHOTOS} notes={notes} />;
-  return <Workspace selection={selection} picker={source.picker} notes={notes} />;
+  const unjudged = <UnjudgedNote skipped={source.skipped} cloudOnlyIds={source.cloudOnlyIds} />;
+  if (selection && source.picker.photos.length > 0) {
+    return <Workspace selection={selection} picker={source.picker} notes={notes} footer={unjudged} />;
+  }
+  return (
+    <NothingToPick reason={NO_PHOTOS}>
+      {notes}
+      {unjudged}
+    </NothingToPick>
+  );
 }
 
 export function SelectionScreen({ navigation, route }: RouteProps<'Selection'>): ReactNode {

@@ -25,8 +25,8 @@ export function SelectionViewer({ firstId, items, editor, onClose }: SelectionVi
   return (
     <Viewer
       ids={ids}
-      shown={{ ...shown, actions: [...shown.actions, retraceAction('undo', editor)] }}
-      shortcuts={shortcutsOf([retraceAction('redo', editor)])}
+      shown={{ ...shown, actions: [...shown.actions, retraceAction('undo', editor.history)] }}
+      shortcuts={shortcutsOf([retraceAction('redo', editor.history)])}
       onShow={setWantedId}
       onClose={() => onClose(assetId)}
     />

@@ -3,14 +3,13 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../ui/Banner';
 import { space } from '../../ui/theme';
 import type { Load } from '../../ui/useLoad';
-import { UnjudgedNote } from '../viewer/UnjudgedNote';
 import type { OpenSource } from './openSelection';
 import { strings } from './strings';
 
-/** Says which photos of the source are not among those to pick from. */
+/** Says what the selection has lost to changes in the library. */
 export function SourceNotes({ source, refresh }: { source: OpenSource; refresh: Load<void> }): ReactNode {
   const [dismissedFor, setDismissedFor] = useState<OpenSource | null>(null);
-  const { droppedCount, hiddenCount, skipped, cloudOnlyIds } = source;
+  const { droppedCount, hiddenCount } = source;
   return (
     <>
       {refresh.status === 'failed' && (
@@ -30,7 +29,6 @@ export function SourceNotes({ source, refresh }: { source: OpenSource; refresh: 
         />
       )}
       {hiddenCount > 0 && <Banner message={strings.notes.hidden(hiddenCount)} style={styles.note} />}
-      <UnjudgedNote skipped={skipped} cloudOnlyIds={cloudOnlyIds} />
     </>
   );
 }

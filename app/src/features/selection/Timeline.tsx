@@ -2,14 +2,13 @@ import type { AssetId } from '@photo-cleaner/core/model/photo';
 import type { Chapter } from '@photo-cleaner/core/trips/chapters';
 import { groupBy } from '@photo-cleaner/core/work/collections';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { LARGEST_TEXT_SCALE, Text } from '../../ui/Text';
 import { motion, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useReducedMotion } from '../../ui/useReducedMotion';
-import type { Size } from '../viewer/zoomGeometry';
 import { strings } from './strings';
 import type { Story } from './useStory';
 
@@ -22,27 +21,18 @@ const MARGINS = { paddingHorizontal: 6 };
 const SHORT_DAY = new Intl.DateTimeFormat('en-US', { month: 'short', day: 'numeric', timeZone: 'UTC' });
 
 interface ChapterBarProps {
-  chapter: Chapter;
+  day: string;
+  where: string;
   picks: number;
-  mostPicks: number;
-  size: Size;
-  onPress: () => void;
+  height: number;
 }
 
-function ChapterBar({ chapter, picks, mostPicks, size, onPress }: ChapterBarProps): ReactNode {
+const ChapterBar = memo(function ChapterBar({ day, where, picks, height }: ChapterBarProps): ReactNode {
   const styles = useStyles();
   const isStill = useReducedMotion();
-  const height = LEVEL.lowest + ((LEVEL.highest - LEVEL.lowest) * picks) / mostPicks;
   const level = useAnimatedStyle(() => ({ height: isStill ? height : withTiming(height, { duration: motion.short }) }));
-  const day = SHORT_DAY.format(Date.parse(chapter.day));
-  const where = chapter.place ?? chapter.day.slice(0, 4);
   return (
-    <Touchable
-      label={[day, where, strings.timeline.picks(picks, chapter.assetIds.length)].join(', ')}
-      accessibilityHint={strings.timeline.hint}
-      onPress={onPress}
-      style={[styles.chapter, size]}
-    >
+    <>
       <View>
         <Text variant="caption" isStrong numberOfLines={1} style={styles.line}>
           {day}
@@ -57,9 +47,9 @@ function ChapterBar({ chapter, picks, mostPicks, size, onPress }: ChapterBarProp
           {strings.figure(picks)}
         </Text>
       </View>
-    </Touchable>
+    </>
   );
-}
+});
 
 interface TimelineProps {
   story: Story;
@@ -70,6 +60,7 @@ interface TimelineProps {
 
 /** A bar for each day and place, as high as its number of picks. */
 export function Timeline({ story, chosen, width, onPress }: TimelineProps): ReactNode {
+  const styles = useStyles();
   const scale = Math.min(Math.max(1, useWindowDimensions().fontScale), LARGEST_TEXT_SCALE);
   const picks = useMemo(() => groupBy(chosen, story.chapterOf), [chosen, story]);
   if (story.chapters.length < 2) return null;
@@ -79,21 +70,31 @@ export function Timeline({ story, chosen, width, onPress }: TimelineProps): Reac
     width: Math.max(NARROWEST * scale, (width - 2 * MARGINS.paddingHorizontal) / story.chapters.length),
     height: (LEVEL.highest + 2 * LINE + space.sm) * scale,
   };
+
+  function renderItem({ item: chapter }: { item: Chapter }): ReactElement {
+    const count = picks.get(chapter)?.length ?? 0;
+    const day = SHORT_DAY.format(Date.parse(chapter.day));
+    const where = chapter.place ?? chapter.day.slice(0, 4);
+    const height = Math.ceil(LEVEL.lowest + ((LEVEL.highest - LEVEL.lowest) * count) / mostPicks);
+    return (
+      <Touchable
+        label={[day, where, strings.timeline.picks(count, chapter.assetIds.length)].join(', ')}
+        accessibilityHint={strings.timeline.hint}
+        onPress={() => onPress(chapter)}
+        style={[styles.chapter, size]}
+      >
+        <ChapterBar day={day} where={where} picks={count} height={height} />
+      </Touchable>
+    );
+  }
+
   return (
     <View role="group" aria-label={strings.timeline.label} style={{ height: size.height }}>
       <FlashList
         horizontal
         contentContainerStyle={MARGINS}
         data={story.chapters}
-        renderItem={({ item }) => (
-          <ChapterBar
-            chapter={item}
-            picks={picks.get(item)?.length ?? 0}
-            mostPicks={mostPicks}
-            size={size}
-            onPress={() => onPress(item)}
-          />
-        )}
+        renderItem={renderItem}
         maintainVisibleContentPosition={{ disabled: true }}
         showsHorizontalScrollIndicator={false}
       />

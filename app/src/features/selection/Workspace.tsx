@@ -1,29 +1,24 @@
+import type { AssetId } from '@photo-cleaner/core/model/photo';
 import type { Selection } from '@photo-cleaner/core/model/selection';
 import type { Picker } from '@photo-cleaner/core/selection/picker';
 import { useNavigation } from '@react-navigation/native';
-import Keyboard from 'lucide-react-native/icons/keyboard';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../ui/announce';
-import { Banner } from '../../ui/Banner';
-import { IconButton } from '../../ui/Button';
 import { useShortcuts } from '../../ui/keyboard/useShortcuts';
 import { Screen } from '../../ui/Screen';
-import { strings as common } from '../../ui/strings';
-import { space, themedStyles } from '../../ui/theme';
-import { useIsWide } from '../../ui/useLayout';
+import { space } from '../../ui/theme';
 import { PreviewPane } from '../viewer/PreviewPane';
-import { retraceAction, shownOf } from './actions';
+import { shownOf } from './actions';
 import { Controls } from './controls/Controls';
 import { Grid } from './grid/Grid';
-import type { PhotoItem } from './grid/gridItems';
+import type { Target } from './grid/useCursor';
 import { useGrid } from './grid/useGrid';
 import { ViewChips } from './grid/ViewChips';
-import { OutputBar } from './output/OutputBar';
+import { HeaderButtons } from './HeaderButtons';
 import { useOutputs } from './output/useOutputs';
 import { Overlays, type Overlay } from './Overlays';
+import { Panel } from './Panel';
 import { selectionShortcuts } from './selectionShortcuts';
-import { strings } from './strings';
 import { Timeline } from './Timeline';
 import { useEditor } from './useEditor';
 import { useStory } from './useStory';
@@ -33,36 +28,37 @@ interface WorkspaceProps {
   selection: Selection;
   picker: Picker;
   notes: ReactNode;
+  footer: ReactElement;
 }
 
 /** The Selection screen, once there are photos to pick from. */
-export function Workspace({ selection, picker, notes }: WorkspaceProps): ReactNode {
-  const styles = useStyles();
+export function Workspace({ selection, picker, notes, footer }: WorkspaceProps): ReactNode {
   const navigation = useNavigation();
-  const isWide = useIsWide();
-  const { isSplit, isCramped, gridWidth, columns } = useWorkspaceLayout();
+  const { isSplit, controlsAt, gridWidth, columns } = useWorkspaceLayout();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
 
-  const editor = useEditor(selection, picker, () => {
+  const offerUpgrade = useCallback(() => {
     setOverlay(null);
     navigation.navigate('Upgrade');
-  });
+  }, [navigation]);
+  const editor = useEditor(selection, picker, offerUpgrade);
   const story = useStory(picker);
   const grid = useGrid(editor, story, columns);
   const outputs = useOutputs(editor, () => setOverlay({ kind: 'album' }));
   const shortcuts = selectionShortcuts(editor, grid, outputs, setOverlay);
   useShortcuts(shortcuts);
-  const raisedNote = editor.wasSizeRaised ? strings.notes.raised(editor.size) : null;
-  useAnnouncement(raisedNote);
 
-  const { cursor } = grid;
-  const previewed = isSplit ? cursor.assetId : undefined;
-
-  function pressTile(tile: PhotoItem): void {
-    // Beside a preview, the first tap shows the photo there.
-    if (!isSplit || tile.assetId === previewed) setOverlay({ kind: 'viewer', assetId: tile.assetId });
-    cursor.place(tile);
-  }
+  const { place } = grid.cursor;
+  const previewed = isSplit ? grid.cursor.assetId : undefined;
+  const openMenu = useCallback((assetId: AssetId) => setOverlay({ kind: 'menu', assetId }), []);
+  const pressTile = useCallback(
+    (tile: Target) => {
+      // Beside a preview, the first tap shows the photo there.
+      if (!isSplit || tile.assetId === previewed) setOverlay({ kind: 'viewer', assetId: tile.assetId });
+      place(tile);
+    },
+    [isSplit, place, previewed],
+  );
 
   const timeline = (
     <Timeline
@@ -73,70 +69,59 @@ export function Workspace({ selection, picker, notes }: WorkspaceProps): ReactNo
     />
   );
   const controls = (
-    <View style={[styles.controls, isWide && !isCramped && styles.half]} onFocus={grid.leaveKeys}>
+    <View style={controlsAt === 'above' && styles.scrollingControls} onFocus={grid.leaveKeys}>
       <Controls editor={editor} onType={(digits) => setOverlay({ kind: 'size', digits })} />
     </View>
   );
   const header = (
     <>
-      {isCramped && controls}
-      {isCramped && timeline}
+      {controlsAt === 'above' && controls}
+      {controlsAt === 'above' && timeline}
       {notes}
       <ViewChips view={grid.view} othersCount={editor.total - editor.chosen.size} />
     </>
   );
-  const headerRight = (
-    <>
-      {isWide && (
-        <IconButton icon={Keyboard} label={common.shortcuts} onPress={() => setOverlay({ kind: 'shortcuts' })} />
-      )}
-      <IconButton {...retraceAction('undo', editor)} />
-      <IconButton {...retraceAction('redo', editor)} />
-    </>
+  const headerRight = useMemo(
+    () => <HeaderButtons history={editor.history} onShortcuts={() => setOverlay({ kind: 'shortcuts' })} />,
+    [editor.history],
   );
 
   return (
     <Screen title={selection.name} layout="fill" ground="photos" headerRight={headerRight}>
-      <View style={styles.photos}>
-        <View style={[styles.grid, { width: gridWidth }]}>
-          {!isCramped && timeline}
-          <Grid
-            grid={grid}
-            editor={editor}
-            width={gridWidth}
-            header={header}
-            onPress={pressTile}
-            onLongPress={({ assetId }) => setOverlay({ kind: 'menu', assetId })}
-          />
+      <View style={[styles.fill, controlsAt === 'beside' && styles.row]}>
+        <View style={[styles.row, controlsAt !== 'beside' && styles.fill]}>
+          <View style={[styles.grid, { width: gridWidth }]}>
+            {controlsAt !== 'above' && timeline}
+            <Grid
+              grid={grid}
+              editor={editor}
+              width={gridWidth}
+              header={header}
+              footer={footer}
+              onPress={pressTile}
+              onLongPress={openMenu}
+            />
+          </View>
+          {previewed !== undefined && (
+            <PreviewPane
+              shown={shownOf(previewed, editor)}
+              onShow={(assetId) => place({ assetId })}
+              onOpen={() => setOverlay({ kind: 'viewer', assetId: previewed })}
+            />
+          )}
         </View>
-        {previewed !== undefined && (
-          <PreviewPane
-            shown={shownOf(previewed, editor)}
-            onShow={(assetId) => cursor.place({ assetId })}
-            onOpen={() => setOverlay({ kind: 'viewer', assetId: previewed })}
-          />
-        )}
+        <Panel editor={editor} outputs={outputs} controls={controls} />
       </View>
-      {raisedNote !== null && <Banner message={raisedNote} style={styles.note} />}
-      <View style={[styles.bar, isWide && styles.wideBar]}>
-        {!isCramped && controls}
-        <View style={[styles.outputs, isCramped && styles.alone, isWide && styles.half]}>
-          <OutputBar outputs={outputs} />
-        </View>
-      </View>
-      <Overlays overlay={overlay} onChange={setOverlay} editor={editor} grid={grid} shortcuts={shortcuts} />
+      {overlay && (
+        <Overlays overlay={overlay} onChange={setOverlay} editor={editor} grid={grid} shortcuts={shortcuts} />
+      )}
     </Screen>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  photos: { flex: 1, flexDirection: 'row' },
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
   grid: { overflow: 'hidden' },
-  note: { borderRadius: 0 },
-  bar: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.hairline },
-  wideBar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
-  controls: { paddingHorizontal: space.md, paddingVertical: space.sm },
-  outputs: { paddingHorizontal: space.md, paddingBottom: space.sm },
-  alone: { paddingTop: space.sm },
-  half: { flex: 1, maxWidth: 480, paddingTop: space.sm },
-}));
+  scrollingControls: { paddingHorizontal: space.md, paddingVertical: space.sm },
+});

@@ -4,10 +4,10 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { Frame, Shown, ViewerAction } from '../viewer/types';
-import { BADGES, reasonFor, standingOf } from './standing';
+import { BADGES, reasonFor, standingOf, type Standing } from './standing';
 import { strings } from './strings';
 import type { Direction } from './undoSlice';
-import type { Editor } from './useEditor';
+import type { Editor, History } from './useEditor';
 
 const PINS = [
   { kind: 'keep', icon: BADGES.kept.icon, keys: ['k'], leadsTo: ['kept'] },
@@ -20,24 +20,23 @@ const RETRACES = { undo: { icon: Undo2, keys: ['$mod+z'] }, redo: { icon: Redo2,
 export type PinAction = ViewerAction & { kind: (typeof PINS)[number]['kind'] };
 
 /** Keep, Cut and Reset. The one that would change nothing is disabled. */
-export function pinActions(assetId: AssetId, editor: Editor): PinAction[] {
-  const standing = standingOf(assetId, editor);
+export function pinActions(assetId: AssetId, standing: Standing, edit: Editor['edit']): PinAction[] {
   return PINS.map(({ kind, icon, keys, leadsTo }) => ({
     kind,
     icon,
     keys,
     label: strings.pins[kind],
     isDisabled: leadsTo.some((outcome) => outcome === standing),
-    onPress: () => editor.edit({ kind, assetId }),
+    onPress: () => edit({ kind, assetId }),
   }));
 }
 
-export function retraceAction(direction: Direction, editor: Editor): ViewerAction {
+export function retraceAction(direction: Direction, history: History): ViewerAction {
   return {
     ...RETRACES[direction],
     label: strings[direction],
-    isDisabled: !editor.canRetrace(direction),
-    onPress: () => editor.retrace(direction),
+    isDisabled: !history.can[direction],
+    onPress: () => history.retrace(direction),
   };
 }
 
@@ -62,6 +61,6 @@ export function shownOf(assetId: AssetId, editor: Editor): Shown {
     frames: ids.map((id) => frameOf(id, editor)),
     keeperId: ids.find((id) => editor.selection.pinnedIn.includes(id)) ?? ids.find((id) => editor.chosen.has(id)),
     onMakeKeeper: (id) => editor.edit({ kind: 'makeKeeper', assetId: id }),
-    actions: pinActions(assetId, editor).filter(({ isDisabled }) => !isDisabled),
+    actions: pinActions(assetId, standingOf(assetId, editor), editor.edit).filter(({ isDisabled }) => !isDisabled),
   };
 }

@@ -8,6 +8,7 @@ import { MOVES } from './grid/useCursor';
 import type { GridControl } from './grid/useGrid';
 import type { Outputs } from './output/useOutputs';
 import type { Overlay } from './Overlays';
+import { standingOf } from './standing';
 import { strings } from './strings';
 import type { Editor } from './useEditor';
 
@@ -17,14 +18,14 @@ export function selectionShortcuts(
   outputs: Outputs,
   open: (overlay: Overlay) => void,
 ): Shortcut[] {
-  const { size, edit } = editor;
+  const { size, edit, history } = editor;
   const { assetId } = grid.cursor;
   const onPhoto: Shortcut[] =
     assetId === undefined
       ? []
       : [
           { keys: ['Space', 'Enter'], label: strings.view, run: () => open({ kind: 'viewer', assetId }) },
-          ...shortcutsOf(pinActions(assetId, editor)),
+          ...shortcutsOf(pinActions(assetId, standingOf(assetId, editor), edit)),
           { keys: ['m'], label: viewerStrings.makeKeeper, run: () => edit({ kind: 'makeKeeper', assetId }) },
         ];
   const onPicks: Shortcut[] = [
@@ -35,7 +36,7 @@ export function selectionShortcuts(
   return [
     ...MOVES.map((move) => ({ keys: [`Arrow${move}`], label: strings.moves[move], run: () => grid.move(move) })),
     ...onPhoto,
-    ...shortcutsOf([retraceAction('undo', editor), retraceAction('redo', editor)]),
+    ...shortcutsOf([retraceAction('undo', history), retraceAction('redo', history)]),
     { keys: ['='], label: strings.size.more, run: () => edit({ kind: 'size', size: size + 1 }) },
     { keys: ['-'], label: strings.size.fewer, run: () => edit({ kind: 'size', size: size - 1 }) },
     { keys: ['t'], label: strings.size.type, run: () => open({ kind: 'size', digits: '' }) },

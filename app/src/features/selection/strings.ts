@@ -3,7 +3,8 @@ import type { Mix } from '@photo-cleaner/core/model/options';
 import type { SIZE_STOPS } from '@photo-cleaner/core/selection/opening';
 
 const photos = (count: number): string => countText(count, 'photo');
-const figure = (count: number): string => count.toLocaleString('en-US');
+const FIGURES = new Intl.NumberFormat('en-US');
+const figure = (count: number): string => FIGURES.format(count);
 
 export const strings = {
   title: 'Pick the best',
@@ -37,7 +38,7 @@ export const strings = {
   allChosen: 'Every photo is chosen.',
   timeline: {
     label: 'Days and places',
-    picks: (count: number, total: number) => `${figure(count)} of ${photos(total)} chosen`,
+    picks: (count: number, total: number) => `${figure(count)} of ${figure(total)} chosen`,
     hint: 'Scrolls to these photos',
   },
   states: { kept: 'Kept', cut: 'Cut', chosen: 'Chosen', leftOut: 'Not chosen' },

@@ -2,7 +2,7 @@ import type { AssetId } from '@photo-cleaner/core/model/photo';
 import type { Selection } from '@photo-cleaner/core/model/selection';
 import type { Edit } from '@photo-cleaner/core/selection/edits';
 import type { Picker } from '@photo-cleaner/core/selection/picker';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { applyEdit, retrace, selectTrail, type Direction } from './undoSlice';
 
@@ -14,41 +14,51 @@ export interface Picks {
   chosen: ReadonlySet<AssetId>;
 }
 
+export interface History {
+  can: Record<Direction, boolean>;
+  retrace: (direction: Direction) => void;
+}
+
 export interface Editor extends Picks {
   /** The selection's size, or all of a source that has since shrunk below it. */
   size: number;
   total: number;
   /** False where the free limit stopped the edit. */
   edit: (edit: Edit) => boolean;
-  canRetrace: (direction: Direction) => boolean;
-  retrace: (direction: Direction) => void;
+  history: History;
   wasSizeRaised: boolean;
 }
 
+/** `edit` and `history` keep their identity as the dial turns, so that only what has changed is drawn again. */
 export function useEditor(selection: Selection, picker: Picker, onNeedsPro: () => void): Editor {
   const dispatch = useAppDispatch();
   const { id, resultIds } = selection;
-  const trail = useAppSelector((state) => selectTrail(state, id));
+  const canUndo = useAppSelector((state) => selectTrail(state, id).undo.length > 0);
+  const canRedo = useAppSelector((state) => selectTrail(state, id).redo.length > 0);
   const [wasSizeRaised, setWasSizeRaised] = useState(false);
   const chosen = useMemo(() => new Set(resultIds.filter((assetId) => picker.find(assetId))), [picker, resultIds]);
 
-  return {
-    selection,
-    picker,
-    chosen,
-    size: Math.min(selection.size, picker.photos.length),
-    total: picker.photos.length,
-    wasSizeRaised,
-    edit(edit) {
-      const edited = dispatch(applyEdit(id, edit, picker));
+  const edit = useCallback(
+    (wanted: Edit) => {
+      const edited = dispatch(applyEdit(id, wanted, picker));
       setWasSizeRaised(edited.wasSizeRaised);
       if (edited.needsPro) onNeedsPro();
       return !edited.needsPro;
     },
-    canRetrace: (direction) => trail[direction].length > 0,
-    retrace(direction) {
-      setWasSizeRaised(false);
-      dispatch(retrace(id, direction, picker));
-    },
-  };
+    [dispatch, id, onNeedsPro, picker],
+  );
+
+  const history = useMemo<History>(
+    () => ({
+      can: { undo: canUndo, redo: canRedo },
+      retrace(direction) {
+        setWasSizeRaised(false);
+        dispatch(retrace(id, direction, picker));
+      },
+    }),
+    [canRedo, canUndo, dispatch, id, picker],
+  );
+
+  const total = picker.photos.length;
+  return { selection, picker, chosen, size: Math.min(selection.size, total), total, wasSizeRaised, edit, history };
 }

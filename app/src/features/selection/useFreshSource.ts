@@ -9,7 +9,8 @@ import { openSelection, type OpenSource } from './openSelection';
 export function useFreshSource(id: string, first: OpenSource): { source: OpenSource; refresh: Load<void> } {
   const dispatch = useAppDispatch();
   const listing = useAppSelector(selectListing);
-  const [checked, setChecked] = useState({ listing, source: first });
+  // It starts unchecked, since the library may have changed during a long analysis.
+  const [checked, setChecked] = useState<{ listing?: typeof listing; source: OpenSource }>({ source: first });
   const { source } = checked;
 
   const refresh = useLoad(

@@ -6,7 +6,7 @@ import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-re
 import { scheduleOnRN } from 'react-native-worklets';
 import { usePlatform } from '../../platform/PlatformContext';
 import { usePaneGestures, type PaneEvents } from './usePaneGestures';
-import { useWheel } from './useWheel';
+import { useBrowserInput } from './useBrowserInput';
 import type { ZoomControl } from './useZoom';
 import { bounded, fitIn, magnifiedAt, type Size } from './zoomGeometry';
 
@@ -26,7 +26,7 @@ export function ZoomablePhoto({ photo, pane, zoom, ...events }: ZoomablePhotoPro
   const { picture } = fit;
   const { value } = zoom;
   const { gesture, pull } = usePaneGestures(zoom, fit, events);
-  useWheel(view, (factor, at) => value.set(magnifiedAt(value.get(), factor, at, fit)));
+  useBrowserInput(view, (factor, at) => value.set(magnifiedAt(value.get(), factor, at, fit)));
 
   const [wasZoomed, setWasZoomed] = useState(false);
   useAnimatedReaction(

@@ -59,7 +59,7 @@ export function Controls({ editor, onType }: { editor: Editor; onType: (digits: 
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: space.sm },
-  rows: { flexGrow: 1, flexBasis: 216 },
+  rows: { flexGrow: 1, flexBasis: 200 },
   airy: { gap: space.md },
   fullWidth: { flexBasis: '100%', gap: space.sm },
   diversity: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.sm },

@@ -1,5 +1,5 @@
 import { SIZE_STOPS } from '@photo-cleaner/core/selection/opening';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -35,14 +35,13 @@ function StopMark({ detent, position }: { detent: number; position: SharedValue<
   );
 }
 
-/** The ring of ticks that turns. */
-export function Barrel({
-  position,
-  detents,
-}: {
+interface BarrelProps {
   position: SharedValue<number>;
   detents: readonly number[];
-}): ReactNode {
+}
+
+/** The ring of ticks that turns. */
+export const Barrel = memo(function Barrel({ position, detents }: BarrelProps): ReactNode {
   const { colors } = useTheme();
   const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${position.get() * DEGREES_PER_DETENT}deg` }] }));
   return (
@@ -58,7 +57,7 @@ export function Barrel({
         ))}
     </Animated.View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   layer: { position: 'absolute', inset: 0, alignItems: 'center' },

@@ -2,40 +2,27 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../../ui/Button';
 import { Sheet } from '../../../ui/Sheet';
 import { TextField } from '../../../ui/TextField';
+import type { EditorSheetProps } from '../Overlays';
 import { strings } from '../strings';
 
-interface SizeSheetProps {
-  /** What was typed before the sheet opened. */
-  digits: string;
-  size: number;
-  total: number;
-  /** Once the sheet has gone, so that Upgrade can open in its place. Null where the user gave up. */
-  onClosed: (size: number | null) => void;
-}
-
-export function SizeSheet({ digits, size, total, onClosed }: SizeSheetProps): ReactNode {
+/** `digits` were typed on the dial, and opened the sheet. */
+export function SizeSheet({ digits, editor, ...sheet }: EditorSheetProps & { digits: string }): ReactNode {
   const [text, setText] = useState(digits);
   const [error, setError] = useState<string | null>(null);
-  const [answer, setAnswer] = useState<number | null>();
 
   function submit(): void {
-    const typed = Number(text.replaceAll(',', ''));
-    if (Number.isInteger(typed) && typed >= 1) setAnswer(typed);
-    else setError(strings.size.invalid);
+    const size = Number(text.replaceAll(',', ''));
+    if (!Number.isInteger(size) || size < 1) return setError(strings.size.invalid);
+    sheet.onClose();
+    editor.edit({ kind: 'size', size });
   }
 
   return (
-    <Sheet
-      title={strings.size.question}
-      isOpen={answer === undefined}
-      onClose={() => setAnswer(answer ?? null)}
-      onClosed={() => onClosed(answer ?? null)}
-      footer={<Button label={strings.size.set} onPress={submit} />}
-    >
+    <Sheet {...sheet} title={strings.size.question} footer={<Button label={strings.size.set} onPress={submit} />}>
       <TextField
-        label={strings.size.field(total)}
+        label={strings.size.field(editor.total)}
         value={text}
-        placeholder={strings.figure(size)}
+        placeholder={strings.figure(editor.size)}
         error={error}
         inputMode="numeric"
         autoFocus

@@ -1,16 +1,18 @@
+import type { AssetId } from '@photo-cleaner/core/model/photo';
 import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
 import { sizes, space } from '../../../ui/theme';
-import { standingOf } from '../standing';
+import { reasonFor, standingOf, type Standing } from '../standing';
 import { strings } from '../strings';
 import type { Editor } from '../useEditor';
 import { useWorkspaceLayout } from '../useWorkspaceLayout';
-import { isPhoto, type GridItem, type HeadingItem, type PhotoItem } from './gridItems';
+import { isPhoto, type GridItem, type HeadingItem } from './gridItems';
 import { Tile } from './Tile';
+import type { Target } from './useCursor';
 import type { GridControl } from './useGrid';
 
 interface GridProps {
@@ -18,8 +20,9 @@ interface GridProps {
   editor: Editor;
   width: number;
   header: ReactNode;
-  onPress: (tile: PhotoItem) => void;
-  onLongPress: (tile: PhotoItem) => void;
+  footer: ReactElement;
+  onPress: (tile: Target) => void;
+  onLongPress: (assetId: AssetId) => void;
 }
 
 function Heading({ item }: { item: HeadingItem }): ReactNode {
@@ -35,7 +38,7 @@ function Heading({ item }: { item: HeadingItem }): ReactNode {
   );
 }
 
-export function Grid({ grid, editor, width, header, onPress, onLongPress }: GridProps): ReactNode {
+export function Grid({ grid, editor, width, header, footer, onPress, onLongPress }: GridProps): ReactNode {
   const { list, items, columns, cursor, isKeyed } = grid;
   const restingCursor = useWorkspaceLayout().isSplit ? 'marked' : 'unmarked';
   // A tile's layout effect runs before this one, so it still finds the picks as they were before an edit.
@@ -44,17 +47,22 @@ export function Grid({ grid, editor, width, header, onPress, onLongPress }: Grid
     lastDrawn.current = editor;
   });
 
+  const isChange = useCallback((id: AssetId, standing: Standing) => standing !== standingOf(id, lastDrawn.current), []);
+
   function renderItem({ item }: { item: GridItem }): ReactElement {
     if (!isPhoto(item)) return <Heading item={item} />;
     return (
       <Tile
-        item={item}
-        editor={editor}
+        photo={editor.picker.find(item.assetId)!.judged.photo}
+        kind={item.kind}
+        standing={standingOf(item.assetId, editor)}
+        reason={reasonFor(item.assetId, editor)}
         side={width / columns}
         cursor={item !== cursor.tile ? 'elsewhere' : isKeyed ? 'focused' : restingCursor}
-        hasJustChanged={() => standingOf(item.assetId, lastDrawn.current) !== standingOf(item.assetId, editor)}
-        onPress={() => onPress(item)}
-        onLongPress={() => onLongPress(item)}
+        isChange={isChange}
+        edit={editor.edit}
+        onPress={onPress}
+        onLongPress={onLongPress}
       />
     );
   }
@@ -70,6 +78,7 @@ export function Grid({ grid, editor, width, header, onPress, onLongPress }: Grid
       overrideItemLayout={spanHeadings}
       maintainVisibleContentPosition={FREE_TO_SHIFT}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={footer}
       ListEmptyComponent={<EmptyState icon={CircleCheck} title={strings.allChosen} />}
       style={styles.list}
     />

@@ -1,6 +1,7 @@
+import type { AssetId, PhotoRef } from '@photo-cleaner/core/model/photo';
 import { dayText, localDay } from '@photo-cleaner/core/model/time';
 import Layers2 from 'lucide-react-native/icons/layers-2';
-import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../../ui/Badge';
 import { PhotoTile } from '../../../ui/PhotoTile';
@@ -8,51 +9,54 @@ import { Text } from '../../../ui/Text';
 import { sizes, space, themedStyles } from '../../../ui/theme';
 import { pinActions } from '../actions';
 import { Arrival } from '../Arrival';
-import { BADGES, reasonFor, standingOf } from '../standing';
+import { BADGES, type Standing } from '../standing';
 import { strings } from '../strings';
 import type { Editor } from '../useEditor';
 import type { PhotoItem } from './gridItems';
+import type { Target } from './useCursor';
 
 const LOOK_ALIKE = { icon: Layers2, label: strings.lookAlike };
 
 interface TileProps {
-  item: PhotoItem;
-  editor: Editor;
+  photo: PhotoRef;
+  kind: PhotoItem['kind'];
+  standing: Standing;
+  reason: string;
   side: number;
   /** Only the cursor's tile is a tab stop: the arrow keys reach the others. */
   cursor: 'elsewhere' | 'unmarked' | 'marked' | 'focused';
-  hasJustChanged: () => boolean;
-  onPress: () => void;
-  onLongPress: () => void;
+  isChange: (assetId: AssetId, standing: Standing) => boolean;
+  edit: Editor['edit'];
+  onPress: (tile: Target) => void;
+  onLongPress: (assetId: AssetId) => void;
 }
 
-export function Tile({ item, editor, side, cursor, hasJustChanged, ...presses }: TileProps): ReactNode {
+export const Tile = memo(function Tile(props: TileProps): ReactNode {
+  const { photo, kind, standing, reason, side, cursor, isChange, edit, onPress, onLongPress } = props;
   const styles = useStyles();
   const view = useRef<ComponentRef<typeof View>>(null);
-  const { assetId, kind } = item;
+  const { assetId } = photo;
   useEffect(() => {
     if (cursor === 'focused') view.current?.focus();
   }, [assetId, cursor]);
 
-  const { photo } = editor.picker.find(assetId)!.judged;
-  const standing = standingOf(assetId, editor);
-  const reason = reasonFor(assetId, editor);
   const isPinned = standing === 'kept' || standing === 'cut';
   const badge = isPinned ? BADGES[standing] : kind === 'lookAlike' ? LOOK_ALIKE : null;
   return (
     <Arrival
       subject={`${assetId} ${standing}`}
-      isNew={hasJustChanged}
+      isNew={() => isChange(assetId, standing)}
       style={[styles.cell, kind === 'lookAlike' && styles.setBack]}
     >
       <PhotoTile
-        {...presses}
         ref={view}
         photo={photo}
         size={side}
         label={[(badge ?? BADGES[standing]).label, reason, photo.fileName, dayText(localDay(photo))].join(', ')}
         tabIndex={cursor === 'elsewhere' ? -1 : 0}
-        actions={pinActions(assetId, editor).filter(({ isDisabled }) => !isDisabled)}
+        onPress={() => onPress({ assetId, kind })}
+        onLongPress={() => onLongPress(assetId)}
+        actions={pinActions(assetId, standing, edit).filter(({ isDisabled }) => !isDisabled)}
         style={[styles.tile, kind === 'lookAlike' && styles.inset]}
       >
         {standing === 'cut' && <View style={[styles.cover, styles.faded]} />}
@@ -66,7 +70,7 @@ export function Tile({ item, editor, side, cursor, hasJustChanged, ...presses }:
       </PhotoTile>
     </Arrival>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   cell: { aspectRatio: 1, marginRight: sizes.gridGap, marginBottom: sizes.gridGap },

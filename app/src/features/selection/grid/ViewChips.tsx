@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Images from 'lucide-react-native/icons/images';
 import Layers2 from 'lucide-react-native/icons/layers-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../../ui/theme';
 import { strings } from '../strings';
 import { Chip } from './Chip';
@@ -15,12 +15,12 @@ export function ViewChips({ view, othersCount }: { view: GridView; othersCount: 
     onPress: () => view.toggle(option),
   });
   return (
-    <View style={styles.chips}>
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
       <Chip {...switchOf('others')} label={`${strings.views.others} ${strings.figure(othersCount)}`} icon={Images} />
       <Chip {...switchOf('groups')} icon={Layers2} isDisabled={view.shows('others')} />
       <Chip {...switchOf('sections')} icon={CalendarDays} />
-    </View>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.xs } });
+const styles = StyleSheet.create({ chips: { paddingHorizontal: space.xs } });

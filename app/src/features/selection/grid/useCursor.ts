@@ -8,7 +8,7 @@ export const MOVES = ['Left', 'Right', 'Up', 'Down'] as const;
 export type Move = (typeof MOVES)[number];
 
 /** A photo alone stands for its tile among the chosen, so that the cursor does not follow a cut to the grid's end. */
-export type Target = Pick<PhotoItem, 'assetId'> & Partial<PhotoItem>;
+export type Target = Pick<PhotoItem, 'assetId'> & Partial<Pick<PhotoItem, 'kind'>>;
 
 /** The photo that the keys act on and the preview shows. */
 export interface Cursor {
@@ -24,7 +24,7 @@ export function tileFor(target: Target, items: readonly GridItem[], picker: Pick
   const inOrder = tiles.filter(({ kind }) => kind !== 'cut');
   const wanted = picker.find(target.assetId);
   return (
-    tiles.find(({ key }) => key === target.key) ??
+    tiles.find(({ assetId, kind }) => assetId === target.assetId && kind === target.kind) ??
     inOrder.find(({ assetId }) => assetId === target.assetId) ??
     inOrder.find(({ assetId }) => picker.find(assetId)!.set === wanted?.set) ??
     inOrder.find(({ assetId }) => picker.find(assetId)!.index >= (wanted?.index ?? 0)) ??

@@ -10,18 +10,17 @@ import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { toast } from '../../../ui/toast';
 import { useAttempt } from '../../../ui/useAttempt';
+import type { EditorSheetProps } from '../Overlays';
 import { amendSelection } from '../selectionsSlice';
 import { strings } from '../strings';
-import type { Picks } from '../useEditor';
 
 const words = strings.album;
 
-export function SaveAlbumSheet({ picks, onClosed }: { picks: Picks; onClosed: () => void }): ReactNode {
-  const { selection, chosen } = picks;
+export function SaveAlbumSheet({ editor, isOpen, onClose, onClosed }: EditorSheetProps): ReactNode {
+  const { selection, chosen } = editor;
   const { library, access, kind } = usePlatform();
   const dispatch = useAppDispatch();
   const isLimited = useAppSelector(selectAccess) === 'limited';
-  const [isOpen, setIsOpen] = useState(true);
   const [text, setText] = useState(selection.name);
   const name = text.trim();
 
@@ -30,7 +29,7 @@ export function SaveAlbumSheet({ picks, onClosed }: { picks: Picks; onClosed: ()
     const album = await library.createAlbum(name, [...chosen]);
     dispatch(amendSelection(selection.id, { savedAlbumId: album.id }));
     dispatch(refreshLibrary());
-    setIsOpen(false);
+    onClose();
     toast(words.done, words.holds(chosen.size, album.name));
   });
 
@@ -39,7 +38,7 @@ export function SaveAlbumSheet({ picks, onClosed }: { picks: Picks; onClosed: ()
       title={words.action}
       isOpen={isOpen}
       // It stays while saving, so that a failure has somewhere to show.
-      onClose={() => setIsOpen(saving.isBusy)}
+      onClose={() => saving.isBusy || onClose()}
       onClosed={onClosed}
       footer={
         <Button
