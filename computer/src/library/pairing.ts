@@ -1,6 +1,7 @@
+import { offsetBetween } from '@photo-cleaner/core/model/cameraClock';
 import { compareText } from '@photo-cleaner/core/model/photo';
+import { DAY } from '@photo-cleaner/core/model/time';
 import { isAppleEdit } from './fileNames';
-import { DAY, offsetBetween } from './metadata/clock';
 import type { ReadFile } from './readFiles';
 
 const SAME_SHOT_MS = 2000;

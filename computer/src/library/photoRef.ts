@@ -1,8 +1,8 @@
 import type { AlbumId, AssetId, MediaSubtype, PhotoRef } from '@photo-cleaner/core/model/photo';
+import { placeAt } from '@photo-cleaner/core/model/place';
 import { sumOf } from '@photo-cleaner/core/work/collections';
 import { foldersAround, isAppleEdit } from './fileNames';
 import { type Item, ownFiles, whyUndeletable, withLinks } from './items';
-import { placeAt } from './metadata/facts';
 import { isNamedAsEdit } from './sidecarNames';
 import { captureTimeOf, type ZoneSpan } from './timeline';
 

@@ -1,6 +1,7 @@
+import { offsetBetween } from '@photo-cleaner/core/model/cameraClock';
 import type { PhotoRef } from '@photo-cleaner/core/model/photo';
+import { DAY, MINUTE } from '@photo-cleaner/core/model/time';
 import type { Item } from './items';
-import { DAY, MINUTE, offsetBetween } from './metadata/clock';
 import type { Facts } from './metadata/facts';
 
 /** A stretch of wall-clock time in which the photos that know their offset agree on it. */

@@ -1,7 +1,7 @@
+import { parseOffset, parseWallTime } from '@photo-cleaner/core/model/cameraClock';
 import type { Listing } from '@photo-cleaner/core/ports';
 import { expect, it } from 'vitest';
 import { parseAppleMakerNote } from '../../src/library/metadata/appleMakerNote';
-import { parseOffset, parseWallTime } from '../../src/library/metadata/clock';
 import { exifPartsOfRaw } from '../../src/library/metadata/rawContainers';
 import { parseTakeoutSidecar, parseXmpSidecar } from '../../src/library/metadata/sidecar';
 import { seededRandom, takeoutJson, xmpRated } from '../support/photoFiles';

@@ -1,4 +1,6 @@
+import { parseOffset, parseWallTime } from '@photo-cleaner/core/model/cameraClock';
 import type { GeoPoint } from '@photo-cleaner/core/model/photo';
+import { placeAt } from '@photo-cleaner/core/model/place';
 import { MINUTE } from '@photo-cleaner/core/model/time';
 import zoneAt from '@photostructure/tz-lookup';
 import type { AssetRecord, HeaderRecord, ZonedTime } from '../../../modules/photo-engine/src/types';
@@ -10,19 +12,12 @@ export interface CaptureTime {
 }
 
 export function placeOf({ location }: AssetRecord): GeoPoint | null {
-  if (!location || (location.lat === 0 && location.lon === 0)) return null;
-  return Math.abs(location.lat) <= 90 && Math.abs(location.lon) <= 180 ? location : null;
+  return placeAt(location?.lat, location?.lon);
 }
 
 /** What the camera's clock showed, written as if it were UTC. */
 function clockIn(header: HeaderRecord | null): number | null {
-  const [, year, month, day, time] = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/.exec(header?.cameraClock ?? '') ?? [];
-  return (time && Date.parse(`${year}-${month}-${day}T${time}Z`)) || null;
-}
-
-function offsetIn(header: HeaderRecord | null): number | null {
-  const [, sign, hours, minutes] = /^([+-])([01]\d):([0-5]\d)$/.exec(header?.cameraOffset ?? '') ?? [];
-  return sign ? Number(sign + hours) * 60 + Number(sign + minutes) : null;
+  return parseWallTime(header?.cameraClock ?? '') ?? null;
 }
 
 /** PhotoKit gives an instant but no zone, so the zone is that of the photo's place, or else the device's. */
@@ -33,7 +28,7 @@ export function zonedTimeOf(asset: AssetRecord, header: HeaderRecord | null): Zo
 
 export function captureTimeOf(asset: AssetRecord, header: HeaderRecord | null, zoneOffset: number): CaptureTime {
   const clock = clockIn(header);
-  const utcOffset = offsetIn(header) ?? zoneOffset;
+  const utcOffset = parseOffset(header?.cameraOffset ?? '') ?? zoneOffset;
   const takenAt = asset.createdAt ?? (clock === null ? null : clock - utcOffset * MINUTE);
   return {
     createdAt: takenAt ?? asset.modifiedAt,

@@ -1,8 +1,9 @@
+import { offsetBetween, parseOffset, parseWallTime } from '@photo-cleaner/core/model/cameraClock';
 import type { MediaSubtype } from '@photo-cleaner/core/model/photo';
+import { placeAt } from '@photo-cleaner/core/model/place';
 import type { ExpandedTags } from 'exifreader';
 import { parseAppleMakerNote } from './appleMakerNote';
-import { offsetBetween, parseOffset, parseWallTime } from './clock';
-import { type Facts, isFavoriteRating, placeAt } from './facts';
+import { type Facts, isFavoriteRating } from './facts';
 
 const CAMERA_TAGS = [
   'Make',

@@ -1,4 +1,4 @@
-import type { GeoPoint, MediaSubtype } from '@photo-cleaner/core/model/photo';
+import type { MediaSubtype } from '@photo-cleaner/core/model/photo';
 import type { ImageFile } from '../../images/imageFile';
 
 /** What one file says about itself. Whatever it does not say is absent. */
@@ -31,11 +31,6 @@ export interface Facts {
 
 export function isFavoriteRating(rating: number): boolean {
   return rating >= 4 && rating <= 5;
-}
-
-export function placeAt(lat: number | undefined, lon: number | undefined): GeoPoint | null {
-  if (lat === undefined || lon === undefined || (lat === 0 && lon === 0)) return null;
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
 }
 
 /** The first 32 bits are plenty to tell apart files that share a name, and keep the cache small. */

@@ -1,6 +1,7 @@
+import { placeAt } from '@photo-cleaner/core/model/place';
 import { readFile, stat } from 'node:fs/promises';
 import * as z from 'zod';
-import { type Facts, placeAt } from './facts';
+import type { Facts } from './facts';
 import { parseXmp } from './xmp';
 
 export const MAX_SIDECAR_BYTES = 16_000_000;

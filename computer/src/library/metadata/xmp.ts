@@ -1,4 +1,4 @@
-import { parseOffset, parseWallTime } from './clock';
+import { parseOffset, parseWallTime } from '@photo-cleaner/core/model/cameraClock';
 import { type Facts, isFavoriteRating } from './facts';
 
 /** As an attribute or an element, under any prefix. */

@@ -1,5 +1,4 @@
-export const MINUTE = 60_000;
-export const DAY = 24 * 60 * MINUTE;
+import { MINUTE } from './time';
 
 const OFFSETS_OFF_THE_HOUR = [-570, -270, -210, -150, 210, 270, 330, 345, 390, 525, 570, 630, 765, 825];
 const REAL_OFFSETS = [...Array.from({ length: 27 }, (_, i) => (i - 12) * 60), ...OFFSETS_OFF_THE_HOUR];
