@@ -194,6 +194,13 @@ describe.skipIf(lacksBrowser)('picking by keyboard in a wide window, with reduce
     await expectAccessible();
   });
 
+  it('moves on after a cut, so that the next key acts on the photo in the ring', async () => {
+    await on.pickFrom('Friends');
+    await keys('=', 'ArrowLeft', 'x', 'k');
+    await soon(() => on.fileNames('Kept')).toEqual(['closed.jpg']);
+    expect(await on.fileNames('Cut')).toEqual(['open.jpg']);
+  });
+
   it('compares side by side, zooming both frames by keys, buttons and the wheel', async () => {
     await on.pickFrom('Friends');
     await keys('ArrowRight', 'Enter');

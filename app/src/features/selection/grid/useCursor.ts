@@ -7,18 +7,19 @@ import { isPhoto, type GridItem, type PhotoItem } from './gridItems';
 export const MOVES = ['Left', 'Right', 'Up', 'Down'] as const;
 export type Move = (typeof MOVES)[number];
 
-/** A photo alone stands for its tile among the chosen, so that the cursor does not follow a cut to the grid's end. */
+/** A tile, or without its `kind` just a photo. */
 export type Target = Pick<PhotoItem, 'assetId'> & Partial<Pick<PhotoItem, 'kind'>>;
 
 /** The photo that the keys act on and the preview shows. */
 export interface Cursor {
   tile: PhotoItem | undefined;
-  /** The tile's photo, or a look-alike of it that the grid does not show. */
+  /** The tile's photo, or a look-alike of it that was chosen in the preview. */
   assetId: AssetId | undefined;
-  place: (target: Target) => void;
+  /** Null puts it back on the first tile. */
+  place: (target: Target | null) => void;
 }
 
-/** The photo's own tile, or else one of its set, or else the next in time. */
+/** The photo's own tile, or else one of its set, or else the next in time. It does not follow a cut to the end. */
 export function tileFor(target: Target, items: readonly GridItem[], picker: Picker): PhotoItem | undefined {
   const tiles = items.filter(isPhoto);
   const inOrder = tiles.filter(({ kind }) => kind !== 'cut');
@@ -49,6 +50,7 @@ export function tileBeside(tile: PhotoItem, move: Move, items: readonly GridItem
 export function useCursor(items: readonly GridItem[], picker: Picker): Cursor {
   const [target, place] = useState<Target | null>(null);
   const tile = useMemo(() => (target ? tileFor(target, items, picker) : items.find(isPhoto)), [items, picker, target]);
-  const isOfTilesSet = target && tile && picker.find(target.assetId)?.set === picker.find(tile.assetId)?.set;
-  return { tile, assetId: (isOfTilesSet ? target : tile)?.assetId, place };
+  const isFrameOfTile =
+    target && !target.kind && tile && picker.find(target.assetId)?.set === picker.find(tile.assetId)?.set;
+  return { tile, assetId: (isFrameOfTile ? target : tile)?.assetId, place };
 }

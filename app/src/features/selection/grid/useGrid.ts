@@ -52,7 +52,15 @@ export function useGrid({ selection, picker, chosen }: Picks, story: Story, colu
     list,
     items,
     columns,
-    view,
+    view: {
+      ...view,
+      toggle(option) {
+        view.toggle(option);
+        if (option !== 'others') return;
+        cursor.place(null);
+        list.current?.scrollToOffset({ offset: 0, animated: false });
+      },
+    },
     cursor,
     isKeyed,
     leaveKeys: () => setIsKeyed(false),
