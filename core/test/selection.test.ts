@@ -137,11 +137,14 @@ describe('the free tier', () => {
 });
 
 describe('a saved selection', () => {
-  async function reopenedWithout(ids, hasFullAccess) {
+  async function reopenedWithout(ids, hasFullAccess, isReachable = true) {
     const world = aWorld(many(3));
     const saved = newSelection(SOURCE, await world.picker(), 'best');
     for (const id of ids) world.library.photos.delete(id);
-    return reopenSelection(saved, await world.picker(), {
+    const picker = await world.picker();
+    world.library.isReachable = isReachable;
+    return reopenSelection(saved, picker, {
+      library: world.library,
       sourcePhotos: [...world.library.photos.values()],
       hasFullAccess,
     });
@@ -157,6 +160,7 @@ describe('a saved selection', () => {
   it('holds on to photos that narrowed access or an unplugged drive hides', async () => {
     for (const { selection } of [
       await reopenedWithout(['p1'], false),
+      await reopenedWithout(['p1'], true, false),
       await reopenedWithout(['p0', 'p1', 'p2'], true),
     ]) {
       expect(selection.resultIds.sort()).toEqual(['p0', 'p1', 'p2']);

@@ -32,6 +32,7 @@ it.each([
 it('suggests the main place and its local month, or else the dates', () => {
   expect(suggestName([on(0, SINTRA), ...daily(1, 2, LISBON)])).toBe('Lisbon, May 2024');
   expect(suggestName([on(21, { lat: -36.85, lon: 174.76 }, { utcOffset: 720 })])).toBe('Auckland, June 2024');
+  expect(suggestName([on(0, LISBON), on(200, SINTRA), on(365, BERLIN)])).toBe('May 10, 2024 – May 10, 2025');
   expect(suggestName(daily(0, 3, null))).toBe('May 10–13, 2024');
   expect(suggestName([on(0, { lat: 10, lon: -35 }), on(30, null)])).toBe('May 10 – June 9, 2024');
 });

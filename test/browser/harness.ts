@@ -56,13 +56,14 @@ export type OpenApp = Awaited<ReturnType<typeof openApp>>;
 
 /** Waits for the photos in view and for animations that end. */
 export async function settled(page: Page) {
-  await page.waitForFunction(`
-    [...document.images].every((image) => {
+  await page.waitForFunction(() => {
+    const isLoading = (image: HTMLImageElement) => {
       const { top, bottom, left, right } = image.getBoundingClientRect();
-      return image.complete || bottom <= 0 || right <= 0 || top >= innerHeight || left >= innerWidth;
-    }) &&
-    document.getAnimations().every((one) => one.playState !== 'running' || one.effect.getTiming().iterations === Infinity)
-  `);
+      return !image.complete && bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
+    };
+    const willEnd = (one: Animation) => one.playState === 'running' && one.effect?.getTiming().iterations !== Infinity;
+    return ![...document.images].some(isLoading) && !document.getAnimations().some(willEnd);
+  });
 }
 
 /** What axe finds on the screen as it is, in dark and in light. */

@@ -1,6 +1,6 @@
 import { newId } from '../model/ids';
 import type { Mix } from '../model/options';
-import type { PhotoRef } from '../model/photo';
+import type { AssetId, PhotoRef } from '../model/photo';
 import type { Selection, Source } from '../model/selection';
 import { takenBetween } from '../model/time';
 import type { PhotoLibrary } from '../ports';
@@ -17,14 +17,7 @@ export async function photosOf(
   library: PhotoLibrary,
   listed: () => Promise<readonly PhotoRef[]>,
 ): Promise<PhotoRef[]> {
-  switch (source.type) {
-    case 'album':
-      return (await listed()).filter((photo) => photo.albumIds.includes(source.albumId));
-    case 'range':
-      return (await listed()).filter(takenBetween(source.from, source.to));
-    default:
-      return library.read(source.assetIds);
-  }
+  return 'assetIds' in source ? library.read(source.assetIds) : (await listed()).filter(isIn(source));
 }
 
 /** The picker must hold a photo. */
@@ -45,17 +38,38 @@ export interface Reopened {
   hiddenCount: number;
 }
 
-/** Brings a saved selection up to date with what its source holds now. */
-export function reopenSelection(
+interface Circumstances {
+  library: PhotoLibrary;
+  sourcePhotos: readonly PhotoRef[];
+  hasFullAccess: boolean;
+}
+
+function isIn(source: Source): (photo: PhotoRef) => boolean {
+  if (source.type === 'album') return (photo) => photo.albumIds.includes(source.albumId);
+  return source.type === 'range' ? takenBetween(source.from, source.to) : () => true;
+}
+
+async function onlyHidden(
+  missing: AssetId[],
+  source: Source,
+  { library, sourcePhotos, hasFullAccess }: Circumstances,
+): Promise<AssetId[]> {
+  // A source that is wholly gone is more likely unplugged than deleted.
+  if (missing.length === 0 || !hasFullAccess || sourcePhotos.length === 0) return missing;
+  return library.read(missing).then(
+    (photos) => photos.filter(isIn(source)).map((photo) => photo.assetId),
+    () => missing,
+  );
+}
+
+/** Brings a saved selection up to date. It drops a photo only where the library can tell that it is gone. */
+export async function reopenSelection(
   saved: Selection,
   picker: Picker,
-  { sourcePhotos, hasFullAccess }: { sourcePhotos: readonly PhotoRef[]; hasFullAccess: boolean },
-): Reopened {
-  const listed = new Set(sourcePhotos.map((photo) => photo.assetId));
-  // A source that is wholly gone is more likely unplugged than deleted.
-  const isAbsenceFinal = hasFullAccess && listed.size > 0;
+  circumstances: Circumstances,
+): Promise<Reopened> {
   const missing = outOfReach(saved, picker);
-  const hidden = missing.filter((id) => !isAbsenceFinal || listed.has(id));
+  const hidden = await onlyHidden(missing, saved.source, circumstances);
   return {
     selection: { ...saved, resultIds: [...picker.pick(saved), ...hidden] },
     droppedCount: missing.length - hidden.length,

@@ -1,13 +1,19 @@
 import { compareText, type PhotoRef } from '../model/photo';
-import { dayRangeText, daySpan, monthText } from '../model/time';
+import { DAY, dayRangeText, daySpan, monthText } from '../model/time';
 import { groupBy } from '../work/collections';
 import { cityAt } from './cities';
+
+const LONGEST_TRIP = 92 * DAY;
 
 /** "Lisbon, May 2024" after the city with the most photos, or else the dates. There must be a photo. */
 export function suggestName(photos: readonly PhotoRef[]): string {
   const byCity = groupBy(photos, ({ location }) => (location && cityAt(location)) ?? '');
   byCity.delete('');
-  const [main] = [...byCity].sort(([a, inA], [b, inB]) => inB.length - inA.length || compareText(a, b));
-  const { from, to } = daySpan(main?.[1] ?? photos);
-  return main ? `${main[0]}, ${monthText(from)}` : dayRangeText(from, to);
+  const [city, takenThere] =
+    [...byCity].sort(([a, inA], [b, inB]) => inB.length - inA.length || compareText(a, b))[0] ?? [];
+  const { from, to } = daySpan(photos);
+  // Years of photos from many places are no one city's.
+  const fits =
+    takenThere && (Date.parse(to) - Date.parse(from) <= LONGEST_TRIP || takenThere.length > photos.length / 2);
+  return fits ? `${city}, ${monthText(daySpan(takenThere).from)}` : dayRangeText(from, to);
 }

@@ -52,7 +52,11 @@ export function openSelection(
     const saved = selectSelection(getState(), id);
     if (saved) {
       const hasFullAccess = selectAccess(getState()) === 'full';
-      const { selection, ...losses } = reopenSelection(saved, picker, { sourcePhotos: photos, hasFullAccess });
+      const { selection, ...losses } = await reopenSelection(saved, picker, {
+        library: platform.library,
+        sourcePhotos: photos,
+        hasFullAccess,
+      });
       dispatch(putSelection(selection));
       return { ...opened, ...losses };
     }
