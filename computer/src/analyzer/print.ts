@@ -7,7 +7,7 @@ import type { RgbImage } from './rgbImage';
 const SCALE = 0.6;
 
 /** A colour photo fills about 1,200 bins of the palette, and a black and white one 60. */
-const PLAINNESS = { perBin: 50, most: 0.5 };
+const PLAINNESS = { perBin: 55, most: 0.6 };
 
 export function printOf({ data, width, height }: RgbImage): Int8Array {
   const square = toSquare(data, width, height, FEATURE_SIDE);

@@ -1,6 +1,7 @@
 import type { Likeness } from '../model/analysis';
 import type { Distance } from '../ports';
 import { CHANCE_ALIGNMENT, linesUp } from './alignment';
+import { hasChangedSubject } from './changedSubject';
 import { SKETCH_LENGTH, sketchOf } from './sketch';
 
 export const NEAR_DISTANCE = 0.35;
@@ -51,15 +52,18 @@ export function wholePrintDistance(a: Int8Array, b: Int8Array): number {
 
 /** The gap between two prints, brought below `NEAR_DISTANCE` where the pictures line up, and above where they do not. */
 export function checkedByAlignment(gap: number, a: Likeness, b: Likeness, needed: number): number {
-  if (!linesUp(a.signature, b.signature, needed)) return Math.max(gap, NEAR_DISTANCE);
-  return NEAR_DISTANCE * Math.tanh(gap / NEAR_DISTANCE);
+  const isRetake = linesUp(a.signature, b.signature, needed) && !hasChangedSubject(a.signature, b.signature);
+  return isRetake ? NEAR_DISTANCE * Math.tanh(gap / NEAR_DISTANCE) : Math.max(gap, NEAR_DISTANCE);
 }
 
 /** The more two prints differ, the better the pictures must line up. Past the bend, a change of light explains the gap. */
 const NEEDED = { bendGap: 0.53, atBend: 9, slopeBelow: 13, slopeAbove: 4.4 };
+/** Any two stretches of gravel or grass have all but the same print, so that alone is no sign of a retake. */
+const ONE_TEXTURE = { gapBelow: 0.22, needed: 6 };
 const WORTH_ALIGNING_BELOW = 0.9;
 
 function alignmentNeeded(gap: number): number {
+  if (gap < ONE_TEXTURE.gapBelow) return ONE_TEXTURE.needed;
   const slope = gap < NEEDED.bendGap ? NEEDED.slopeBelow : NEEDED.slopeAbove;
   return Math.max(CHANCE_ALIGNMENT, NEEDED.atBend + slope * Math.log(gap / NEEDED.bendGap));
 }

@@ -26,7 +26,7 @@ const STANDS_OUT = { share: 0.25, noise: 0.001 };
 /** Sky over ground is in most photos, so what a whole row shares is hardly evidence of a retake. */
 const ROW_DISCOUNT = 0.9;
 /** An edge that shows in every channel, as all do in sepia, is one piece of evidence and not three. */
-const REPEAT_DISCOUNT = 0.7;
+const REPEAT_DISCOUNT = 0.8;
 
 /** Blurs along rows and turns the result on its side, so that a second call blurs along columns. */
 function blurredAndTurned(plane: Float32Array): Float32Array {
