@@ -39,6 +39,7 @@ export function describeSwift(swift: string): string[] {
   return [
     ...captures(swift, /\bName\("(\w+)"\)/g).map(([name]) => `module ${name}`),
     ...captures(swift, /let (eyeSquareSide = \d+)/g).flat(),
+    ...captures(swift, /\b(?:Events|sendEvent)\("(\w+)"/g).map(([name]) => `EngineEvent = ${name}`),
     ...functions.map(describeFunction),
     ...captures(swift, /Prop\("(\w+)"\) \{ \(view: (\w+), \w+: (\w+)\)/g).map(
       ([name, view, type]) => `${view}Props.${name}: ${kindOf(type)}`,
@@ -81,9 +82,11 @@ export function describeTypeScript(): string[] {
     `eyeSquareSide = ${EYE_SQUARE_SIDE}`,
     ...declared.flatMap((symbol) => {
       const type = checker.getDeclaredTypeOfSymbol(symbol);
-      const values = type.isUnion() ? type.types.filter((each) => each.isStringLiteral()) : [];
+      const values = (type.isUnion() ? type.types : [type]).filter((each) => each.isStringLiteral());
       if (values.length > 0) return values.map(({ value }) => `${symbol.name} = ${value}`);
-      return type.getProperties().map((member) => describeMember(symbol.name, member));
+      // Expo gives every module its `addListener`.
+      const members = type.getProperties().filter(({ name }) => name !== 'addListener');
+      return members.map((member) => describeMember(symbol.name, member));
     }),
   ];
 }

@@ -5,7 +5,7 @@ import { checkBundle } from './bundle';
 import { checkPixelParity } from './pixelParity';
 import { checkPlantedFaults } from './plantedFaults';
 import { inspectAutolinking, inspectProject, linkedPackages, prebuild, type ProjectFiles } from './prebuild';
-import { MODULE, swiftFilesUnder } from './project';
+import { MODULE, runExpo, swiftFilesUnder } from './project';
 import { parseSwift, readSwift, Skipped } from './swift';
 
 let project: ProjectFiles | undefined;
@@ -16,6 +16,7 @@ const CHECKS: Record<string, () => unknown> = {
   'Prebuild gives the share extension, the app group and the permission texts': () => inspectProject(prebuilt()),
   'Autolinking finds the module': () => inspectAutolinking(linkedPackages()),
   'Every Swift file parses': () => parseSwift(readSwift(swiftFilesUnder(MODULE))),
+  "Expo's macros accept every record": () => runExpo('modules', ['swift:check', 'ios'], MODULE),
   'Swift and TypeScript measure the same pixels alike': checkPixelParity,
   "Swift and TypeScript agree on the module's functions and fields": checkBridge,
   'These checks notice planted faults': () => checkPlantedFaults(prebuilt()),

@@ -31,6 +31,7 @@ const BRIDGE_FAULTS: Fault[] = [
   ['var yaw: Double', '', /FaceRecord.yaw/],
   ['missing, noPreview', 'missing, inCloud', /inCloud/],
   ['Prop("pixels")', 'Prop("side")', /PhotoViewProps.side/],
+  ['Events("onKey")', 'Events("onPress")', /onPress/],
   ['class NoScreenException', 'class NoWindowException', /ERR_NO_WINDOW/],
 ];
 

@@ -9,13 +9,20 @@ export type ProjectFiles = Record<string, string>;
 
 export interface LinkedPackage {
   modules: { class: string }[];
+  reactDelegateHandlers: string[];
 }
 
 const plist: typeof import('@expo/plist').default = createRequire(join(APP, 'package.json'))('@expo/plist').default;
 
 const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets', 'plugins'];
 const TARGETS = { app: 'PhotoCleaner', extension: 'expo-sharing-extension' };
-const NEEDED_MODULES = ['PhotoEngineModule', 'MediaLibraryNextModule', 'SharingModule', 'ExpoIapModule'];
+const NEEDED_CLASSES = [
+  'PhotoEngineModule',
+  'KeyboardRootHandler',
+  'MediaLibraryNextModule',
+  'SharingModule',
+  'ExpoIapModule',
+];
 
 /** Works on a copy, which leaves a developer's own app/ios alone. */
 export function prebuild(): ProjectFiles {
@@ -66,6 +73,9 @@ export function linkedPackages(): LinkedPackage[] {
 }
 
 export function inspectAutolinking(packages: readonly LinkedPackage[]): void {
-  const linked = packages.flatMap(({ modules }) => modules.map((module) => module.class));
-  for (const module of NEEDED_MODULES) assert.ok(linked.includes(module), `Autolinking does not find ${module}.`);
+  const linked = packages.flatMap((each) => [
+    ...each.modules.map((module) => module.class),
+    ...each.reactDelegateHandlers,
+  ]);
+  for (const name of NEEDED_CLASSES) assert.ok(linked.includes(name), `Autolinking does not find ${name}.`);
 }

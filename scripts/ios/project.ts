@@ -13,7 +13,7 @@ export function swiftFilesUnder(folder: string): string[] {
     .map((path) => join(folder, path));
 }
 
-export function runExpo(tool: 'cli' | 'autolinking', args: string[], cwd: string): string {
+export function runExpo(tool: 'cli' | 'autolinking' | 'modules', args: string[], cwd: string): string {
   const program = createRequire(join(APP, 'package.json')).resolve(`expo/bin/${tool}`);
   const env = { ...expoEnvironment, CI: '1', EXPO_NO_GIT_STATUS: '1' };
   return execFileSync(process.execPath, [program, ...args], { cwd, env, encoding: 'utf8', stdio: 'pipe' });

@@ -3,7 +3,6 @@ import { AppState, Linking } from 'react-native';
 import type { Configuration, MMKV } from 'react-native-mmkv';
 import { ExpoIap, ExpoMediaLibraryNext, ExpoSharing } from './standIns/expoModules';
 import { newPhone, phone } from './standIns/phone';
-import { photoEngine } from './standIns/photoEngine';
 
 const mockFiles = new Map<string, MMKV>();
 /** MMKV's files by path. They outlast a relaunch. */
@@ -19,7 +18,7 @@ jest.mock('react-native-mmkv', () => ({
   },
 }));
 
-Object.assign(globalThis.expo.modules, { PhotoEngine: photoEngine, ExpoMediaLibraryNext, ExpoSharing, ExpoIap });
+Object.assign(globalThis.expo.modules, { ExpoMediaLibraryNext, ExpoSharing, ExpoIap });
 
 export function relaunch() {
   type Entry = typeof import('../../src/platform/createPlatform.ios');

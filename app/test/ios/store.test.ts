@@ -27,6 +27,12 @@ it("does not take Pro away offline when the device's copy is empty", async () =>
   await expect(store.entitlement()).rejects.toThrow('Store unavailable, try later.');
 });
 
+it('asks for a sign-in, and does not blame the store, when the sign-in of Restore is dismissed', async () => {
+  const store = await storeWith({});
+  phone.answer = 'decline';
+  await expect(store.restore()).rejects.toThrow('Sign in to your Apple Account to restore purchases.');
+});
+
 it.each(['product', 'purchase', 'restore', 'entitlement'] as const)(
   'gives up on %s when the store never answers',
   async (call) => {

@@ -1,6 +1,9 @@
 import { jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+import { photoEngine } from '../ios/standIns/photoEngine';
+
+Object.assign(globalThis.expo.modules, { PhotoEngine: photoEngine });
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('burnt', () => ({ toast: jest.fn() }));

@@ -67,11 +67,22 @@ async function purchase(): Promise<PurchaseOutcome> {
   }
 }
 
-async function restore(): Promise<Entitlement> {
+async function signIn(): Promise<boolean> {
+  try {
+    await restorePurchases();
+    return true;
+  } catch {
+    // expo-iap gives a dismissed sign-in no code of its own. Only asking the store again tells it from an outage.
+    await product();
+    return false;
+  }
+}
+
+/** Null where the user does not sign in. */
+async function restore(): Promise<Entitlement | null> {
   await product();
   // Asks for a sign-in only where the device does not know of the purchase already.
-  if (!(await ownsPro())) await restorePurchases();
-  return verified(await ownsPro());
+  return (await ownsPro()) || (await signIn()) ? verified(await ownsPro()) : null;
 }
 
 export function createAppStore(): Store {
@@ -89,7 +100,11 @@ export function createAppStore(): Store {
   return {
     product: () => product().catch(rethrowAsUnavailable),
     purchase: () => purchase().catch(rethrowAsUnavailable),
-    restore: () => restore().catch(rethrowAsUnavailable),
+    async restore() {
+      const restored = await restore().catch(rethrowAsUnavailable);
+      if (!restored) throw new Error('Sign in to your Apple Account to restore purchases.');
+      return restored;
+    },
     entitlement: () => entitlement().catch(rethrowAsUnavailable),
     onEntitlement(listener) {
       listeners.add(listener);

@@ -1,13 +1,8 @@
 // The native halves of Expo's packages. Their JavaScript runs as it does on a phone.
-import { nativeError, phone } from './phone';
+import { listenerIn, nativeError, phone } from './phone';
 
 const PRO = 'app.photoselectioncleaner.pro';
 let transactions = 0;
-
-function listenerIn<Listener>(listeners: Set<Listener>, listener: Listener) {
-  listeners.add(listener);
-  return { remove: () => listeners.delete(listener) };
-}
 
 async function getPermissionsAsync() {
   const accessPrivileges = { full: 'all', limited: 'limited', denied: 'none', undetermined: 'none' }[phone.access];
@@ -62,5 +57,8 @@ export const ExpoIap = {
     const { ownsPro, isReachable, remembersOffline } = phone.store;
     return ownsPro && (isReachable || remembersOffline) ? [aPurchase('earlier')] : [];
   },
-  syncIOS: async () => true,
+  async syncIOS() {
+    if (phone.answer === 'decline') throw nativeError('ERR_UNEXPECTED', 'Request Canceled');
+    return true;
+  },
 };

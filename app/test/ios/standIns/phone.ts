@@ -75,6 +75,11 @@ export function newPhone() {
 
 export const phone = newPhone();
 
+export function listenerIn<Listener>(listeners: Set<Listener>, listener: Listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
 /** As Expo wraps what a module throws. */
 export function nativeError(code: string, reason = 'A reason for programmers') {
   return Object.assign(new Error(`Calling the function has failed\n→ Caused by: ${reason}`), { code });

@@ -1,10 +1,12 @@
 import { measurePixels } from '../../../../computer/src/analyzer/pixelPass';
-import type { MeasuringResult, PhotoEngine } from '../../../modules/photo-engine/src/types';
-import { nativeError, phone, type Asset } from './phone';
+import type { KeyRecord, MeasuringResult, PhotoEngine } from '../../../modules/photo-engine/src/types';
+import { listenerIn, nativeError, phone, type Asset } from './phone';
 
 const DEVICE_ZONE = 'America/New_York';
 let serial = 0;
 let cancels = 0;
+let wantedKeys: readonly KeyRecord[] = [];
+const keyListeners = new Set<(key: KeyRecord) => void>();
 
 const inReach = () =>
   phone.assets.filter(
@@ -140,4 +142,16 @@ export const photoEngine: PhotoEngine = {
   },
 
   folderOutsideBackups: async () => '/outside-backups',
+
+  setKeys: async (keys) => void (wantedKeys = keys),
+  addListener: (_event, listener) => listenerIn(keyListeners, listener),
 };
+
+/** As UIKit does, it reports only a key that was asked for with just these modifiers. Says whether it did. */
+export function pressKey(input: string, { hasCommand = false, hasShift = false } = {}) {
+  const key = wantedKeys.find(
+    (each) => each.input === input && each.hasCommand === hasCommand && each.hasShift === hasShift,
+  );
+  if (key) keyListeners.forEach((listener) => listener(key));
+  return key !== undefined;
+}
