@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { accessibilityFaults, lacksBrowser, openApp, PHONE, TABLET, type OpenApp } from './harness';
 
@@ -89,6 +91,30 @@ describe.skipIf(lacksBrowser).each([
     await expectAccessible();
     await page.keyboard.press('Enter');
     await button('Options for <b>Best</b> of the trip').waitFor();
+  });
+
+  it('opens Selection on photos that are dropped on the window, and again after a reload', async () => {
+    const { page } = app;
+    const folder = join(app.computer.photos, 'Lisbon');
+    const files = readdirSync(folder)
+      .filter((name) => /\.jpg$/i.test(name))
+      .slice(0, 3)
+      .map((name) => join(folder, name));
+    const chromium = await page.context().newCDPSession(page);
+    for (const type of ['dragEnter', 'dragOver', 'drop'] as const) {
+      await chromium.send('Input.dispatchDragEvent', {
+        type,
+        x: 100,
+        y: 100,
+        data: { items: [], files, dragOperationsMask: 1 },
+      });
+    }
+    const dial = page.getByRole('slider', { name: 'Number of photos' });
+    expect(await dial.getAttribute('aria-valuemax')).toBe('3');
+    await page.reload();
+    expect(await dial.getAttribute('aria-valuemax')).toBe('3');
+    await page.goBack();
+    await heading('Photo Cleaner').waitFor();
   });
 
   it('says that the local process is lost, and recovers on a retry', async () => {

@@ -29,8 +29,6 @@ interface CommonProps extends Action {
 export interface ButtonProps extends CommonProps {
   icon?: Glyph;
   size?: 'large' | 'small';
-  /** Tells buttons of one label apart. It starts with the label. */
-  spokenLabel?: string;
 }
 
 function Capsule({
@@ -59,23 +57,10 @@ function Capsule({
   );
 }
 
-export function Button({
-  label,
-  spokenLabel = label,
-  variant = 'primary',
-  size = 'large',
-  style,
-  ...props
-}: ButtonProps): ReactNode {
+export function Button({ label, variant = 'primary', size = 'large', style, ...props }: ButtonProps): ReactNode {
   const isLarge = size === 'large';
   return (
-    <Capsule
-      {...props}
-      label={spokenLabel}
-      variant={variant}
-      iconSize={isLarge ? 20 : 18}
-      style={[styles[size], style]}
-    >
+    <Capsule {...props} label={label} variant={variant} iconSize={isLarge ? 20 : 18} style={[styles[size], style]}>
       <Text variant={isLarge ? 'headline' : 'detail'} color={VARIANTS[variant].ink} isStrong isCentered>
         {label}
       </Text>

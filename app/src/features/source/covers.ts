@@ -2,7 +2,7 @@ import { hasSubtype, type PhotoRef } from '@photo-cleaner/core/model/photo';
 import { each, type Work } from '@photo-cleaner/core/work/slices';
 
 /** Covers are needed before any analysis. Dark and blurred photos compress well, so a larger file is the safer guess. */
-export function betterCover(cover: PhotoRef | undefined, photo: PhotoRef): PhotoRef {
+function betterCover(cover: PhotoRef | undefined, photo: PhotoRef): PhotoRef {
   if (!cover) return photo;
   const lead =
     Number(hasSubtype(cover, 'screenshot')) - Number(hasSubtype(photo, 'screenshot')) ||
