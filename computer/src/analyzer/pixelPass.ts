@@ -53,13 +53,20 @@ function thumbnailOf(preview: RgbImage): Uint8Array {
   const { data, width } = preview;
   const thumbnail = new Uint8Array(3 * THUMBNAIL_SIDE * THUMBNAIL_SIDE);
   cellsOf(preview, { columns: THUMBNAIL_SIDE, rows: THUMBNAIL_SIDE }).forEach(({ left, right, top, bottom }, cell) => {
-    for (let channel = 0; channel < 3; channel++) {
-      let sum = 0;
-      for (let y = top; y < bottom; y++) {
-        for (let i = 3 * (y * width + left) + channel, end = 3 * (y * width + right); i < end; i += 3) sum += data[i]!;
+    let red = 0;
+    let green = 0;
+    let blue = 0;
+    for (let y = top; y < bottom; y++) {
+      for (let i = 3 * (y * width + left), end = 3 * (y * width + right); i < end; i += 3) {
+        red += data[i]!;
+        green += data[i + 1]!;
+        blue += data[i + 2]!;
       }
-      thumbnail[3 * cell + channel] = Math.round(sum / ((right - left) * (bottom - top)));
     }
+    const area = (right - left) * (bottom - top);
+    thumbnail[3 * cell] = Math.round(red / area);
+    thumbnail[3 * cell + 1] = Math.round(green / area);
+    thumbnail[3 * cell + 2] = Math.round(blue / area);
   });
   return thumbnail;
 }

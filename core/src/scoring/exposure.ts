@@ -4,6 +4,7 @@ import { curve } from './ramp';
 type Histogram = PixelMeasurements['histogram'];
 
 const LEVELS_IN_TONE = 256 / TONES;
+const SHADOW_BELOW = 64;
 const CLIPPED_FROM = 248;
 
 // Night and snow are dark and bright on purpose, so tones alone never bring a photo down to the failed mark.
@@ -14,6 +15,10 @@ const BY_CLIPPED_SHARE = [[0.02, 1], [0.6, 0.4]] as const;
 
 export function clippedShare(histogram: Histogram): number {
   return meanOver(histogram, (level) => Number(level >= CLIPPED_FROM));
+}
+
+export function shadowShare(histogram: Histogram): number {
+  return meanOver(histogram, (level) => Number(level < SHADOW_BELOW));
 }
 
 export function meanGrey(histogram: Histogram): number {

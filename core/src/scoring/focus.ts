@@ -3,8 +3,8 @@ import { meanOf, withContrast, type Tile } from './tiles';
 
 /** A logistic regression, fitted on Kwentar's blur dataset. */
 const WEIGHTS = { bias: 13.5, bestPatch: 8.6, fineDetail: 8.7, busyness: -6.8, contrast: -1.8 } as const;
-const BEST_SHARE = { patches: 0.15, fineDetail: 0.1 } as const;
-const OUTLINES = { shareOfHighestContrast: 0.5, blurredBelow: -0.75, weight: 9 } as const;
+const BEST_SHARE = { patches: 0.15, fineDetail: 0.1, outlines: 0.4 } as const;
+const OUTLINES = { shareOfHighestContrast: 0.5, blurredBelow: -0.46, weight: 10 } as const;
 const FACE_BLURRED_BELOW = -0.72;
 const RIM_HANDICAP = 0.7;
 
@@ -31,10 +31,10 @@ function byTexture(scene: readonly Tile[]): number {
   return WEIGHTS.bias + proof + allowance;
 }
 
-/** A silhouette or a sign has no texture, but its strong edges are all crisp. */
+/** A silhouette or a sign has no texture, but its strong edges are crisp. */
 function byOutlines(scene: readonly Tile[]): number {
   const outlines = withContrast(scene, OUTLINES.shareOfHighestContrast);
-  return OUTLINES.weight * (fineDetail(outlines, 1) - OUTLINES.blurredBelow);
+  return OUTLINES.weight * (fineDetail(outlines, BEST_SHARE.outlines) - OUTLINES.blurredBelow);
 }
 
 /** How crisp the finest edges are, over the best share of the tiles, in the direction that has the least of them. */
