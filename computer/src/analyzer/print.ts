@@ -6,7 +6,7 @@ import type { RgbImage } from './rgbImage';
 /** Brings a typical retake to about 0.35, and unrelated scenes to 0.7 or more. */
 const SCALE = 0.6;
 
-/** A colour photo fills about 1,200 bins of the palette, and a black and white one 60. */
+/** A colour photo fills about 700 bins of the palette, and a black and white one 70. */
 const PLAINNESS = { perBin: 55, most: 0.6 };
 
 export function printOf({ data, width, height }: RgbImage): Int8Array {

@@ -44,5 +44,7 @@ function mostFirst(a: Weighed, b: Weighed): number {
 export function* rankedByWhatTheyCarry(photos: readonly JudgedPhoto[]): Work<JudgedPhoto[]> {
   const weighed: Weighed[] = [];
   yield* each(photos, (judged) => weighed.push({ judged, amounts: GROUNDS.map(({ of }) => of(judged.photo)) }));
-  return (yield* sorted(weighed, mostFirst)).map(({ judged }) => judged);
+  const ranked: JudgedPhoto[] = [];
+  yield* each(yield* sorted(weighed, mostFirst), ({ judged }) => ranked.push(judged));
+  return ranked;
 }

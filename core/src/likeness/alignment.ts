@@ -99,13 +99,13 @@ function tallyByQuarters(shift: Shift): Tally {
 
 /** Ever dearer searches. `mayGain` is the most that the searches after one are likely to add to it. */
 const SEARCHES: readonly { run: () => Shift & Tally; mayGain: number }[] = [
-  { run: () => tallyAt(FRAME, 0, 0), mayGain: 13 },
+  { run: () => tallyAt(FRAME, 0, 0), mayGain: 12 },
   {
     run() {
       const { right, down } = bestAround(UNMOVED, SAMPLE, 2, 2);
       return tallyAt(FRAME, right, down);
     },
-    mayGain: 8,
+    mayGain: 7.5,
   },
   { run: () => bestAround(UNMOVED, FRAME, SIDE / 4, 2), mayGain: 5.5 },
 ];

@@ -57,7 +57,7 @@ export function checkedByAlignment(gap: number, a: Likeness, b: Likeness, needed
 }
 
 /** The more two prints differ, the better the pictures must line up. Past the bend, a change of light explains the gap. */
-const NEEDED = { bendGap: 0.53, atBend: 9, slopeBelow: 13, slopeAbove: 4.4 };
+const NEEDED = { bendGap: 0.53, atBend: 8.4, slopeBelow: 12, slopeAbove: 5 };
 /** Any two stretches of gravel or grass have all but the same print, so that alone is no sign of a retake. */
 const ONE_TEXTURE = { gapBelow: 0.22, needed: 6 };
 const WORTH_ALIGNING_BELOW = 0.9;

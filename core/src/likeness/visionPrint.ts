@@ -6,7 +6,6 @@ import { checkedByAlignment, NEAR_DISTANCE, printDistance, printFrom, wholePrint
 const WORTH_ALIGNING_BELOW = 0.65;
 /** Above anything that unrelated photos were seen to reach. */
 const SURE_ALIGNMENT = 12;
-const SURE_GAP = NEAR_DISTANCE / 2;
 /** Vision's print drifts when a frame is shaken, so pictures that surely line up may be this far apart. */
 const SHAKEN_GAP = 0.55;
 
@@ -20,7 +19,7 @@ export const visionDistance: Distance = (a, b) => {
   const estimate = printDistance(a.featurePrint, b.featurePrint);
   if (estimate >= WORTH_ALIGNING_BELOW) return estimate;
   const gap = wholePrintDistance(a.featurePrint, b.featurePrint);
-  // Aligning is slow without a JIT, and could not change these verdicts.
-  if (gap < SURE_GAP || gap >= SHAKEN_GAP) return gap;
+  // Aligning is slow without a JIT, and could not change this verdict.
+  if (gap >= SHAKEN_GAP) return gap;
   return checkedByAlignment(gap, a, b, gap < NEAR_DISTANCE ? CHANCE_ALIGNMENT : SURE_ALIGNMENT);
 };
