@@ -76,7 +76,13 @@ const cli = {
 
 const web = {
   name: 'web',
-  sources: ['core/src', 'app/src', 'app/assets', 'app/public', 'app/app.config.ts', 'package-lock.json'],
+  sources: [
+    'core/src',
+    'package-lock.json',
+    ...['src', 'assets', 'public', 'index.ts', 'app.config.ts', 'metro.config.js', 'babel.config.js'].map(
+      (name) => `app/${name}`,
+    ),
+  ],
   output: 'dist/web/index.html',
   run() {
     console.error('Building the app…');
@@ -86,7 +92,17 @@ const web = {
   },
 };
 
-const TARGETS = { cli: [models, cli], web: [web] };
+const licences = {
+  name: 'licences',
+  sources: ['scripts/licenceTexts.js', 'package-lock.json'],
+  output: 'dist/LICENCES.txt',
+  async run() {
+    const { licenceTexts } = await import('./licenceTexts.js');
+    writeFileSync(join(root, licences.output), licenceTexts(root));
+  },
+};
+
+const TARGETS = { cli: [models, cli], web: [web, licences] };
 
 export async function build(...targets) {
   for (const needed of [packages, cities, ...targets.flatMap((name) => TARGETS[name])]) await step(needed);
