@@ -27,7 +27,7 @@ export interface PixelMeasurements {
   darkest: ArrayLike<number>;
   medians: ArrayLike<number>;
   brightest: ArrayLike<number>;
-  /** For each tile, for each of `STEPS`: the largest |a − b|, where a and b are the greys a step either side of a pixel. */
+  /** By tile, then by step: the largest |a − b|, where a and b are the greys a step either side of a pixel. */
   slopes: ArrayLike<number>;
   /** In the same order: the largest |a + b − 2c|, where c is the pixel's own grey. */
   bends: ArrayLike<number>;

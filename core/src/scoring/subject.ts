@@ -9,7 +9,7 @@ const MOST_FROM_A_CORNER = 1;
 const FACE = { leastTiles: 2, tileInset: 0.4, liftsToWithin: 4, centredWithin: 0.3, lowestIfMeant: 2 } as const;
 const SHARP_BACKGROUND = { crispest: 0.3, share: 0.4 } as const;
 
-/** The log odds that the subject is in focus. A photo of people is no sharper than its sharpest face, nor much softer. */
+/** The log odds that the subject is in focus. A portrait is no sharper than its sharpest face, nor much softer. */
 export function focusOfSubject(pixels: PixelMeasurements, tiles: readonly Tile[], faces: readonly Face[]): number {
   const scene = withoutEmpty(tiles);
   const ofScene = Math.min(focusOf(scene), focusWithoutStamp(tiles) + MOST_FROM_A_CORNER);
