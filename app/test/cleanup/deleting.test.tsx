@@ -1,5 +1,5 @@
 import { expect, it, jest } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { toast } from 'burnt';
 import type { FakeLibrary } from '../../../test/fakes/fakeLibrary';
 import { currentRoute, goBack, press } from '../support/renderApp';
@@ -62,7 +62,7 @@ it('says "about" where a size is an estimate', async () => {
 it('lets a photo still be kept from the confirmation', async () => {
   const { left } = await atConfirmation();
   await press(/^View, tram3/);
-  await press('Keep');
+  await press('Keep this');
   await press('Close');
   await press('Delete 2 photos');
   await atHomeAfterSweep();
@@ -160,7 +160,8 @@ it('discards a confirmed cleanup without counting it as a sweep', async () => {
   await press('Discard');
   await press('Discard cleanup');
   await screen.findByRole('button', { name: 'Clean up, No sweep yet' });
-  expect([await storedStates(platform), left().length]).toEqual([['cancelled'], 4]);
+  await waitFor(async () => expect(await storedStates(platform)).toEqual(['cancelled']));
+  expect(left()).toHaveLength(4);
 });
 
 it('starts without the library after a crash in mid-deletion, and tells what went once it is back', async () => {

@@ -1,6 +1,7 @@
 import { expect, it } from '@jest/globals';
+import { reviewInProgress } from '@photo-cleaner/core/cleanup/sweepRecords';
 import { HOUR } from '@photo-cleaner/core/model/time';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { NOON } from '../../../test/fakes/photos';
 import { currentRoute, press } from '../support/renderApp';
 import { appWith, blurry, labelOf, retakes, runCleanup, shownAs, tap, tile, underReview } from './steps';
@@ -165,6 +166,7 @@ it('goes set by set, back with Undo, and never into the extra lists', async () =
 it('carries on after a restart with the choices made before it', async () => {
   const { platform, restart } = await underReview(retakes('tram', 3));
   await tap('tram3');
+  await waitFor(async () => expect((await reviewInProgress(platform.storage))?.sweep.userKeptIds).toEqual(['tram3']));
   await restart();
   await press('Continue review, 1 photo to delete');
   await tile('tram3');

@@ -5,13 +5,13 @@ import type { ReactNode } from 'react';
 import { useAppSelector, useSelectorInFront } from '../../state/hooks';
 import { Group } from '../../ui/Group';
 import { Row } from '../../ui/Row';
-import { selectHasUnfinishedReview, selectHistory } from './state/cleanupState';
-import { selectMarks } from './state/marks';
+import { selectCleanup, selectHasUnfinishedReview, selectHistory } from './state/cleanupState';
+import { marksOf } from './state/marks';
 import { strings } from './strings';
 
 export function ContinueReviewRow(): ReactNode {
   const navigation = useNavigation();
-  const totals = useSelectorInFront(selectMarks)?.totals;
+  const totals = marksOf(useSelectorInFront(selectCleanup))?.totals;
   return (
     <Row
       icon={ListChecks}

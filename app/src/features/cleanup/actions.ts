@@ -2,9 +2,7 @@ import { keeperOf, type Verdict } from '@photo-cleaner/core/cleanup/decisions';
 import type { Section } from '@photo-cleaner/core/model/options';
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import type { ReviewItem, ReviewSet } from '@photo-cleaner/core/model/review';
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import { strings as selection } from '../selection/strings';
+import { retraceAction } from '../selection/actions';
 import type { Direction } from '../selection/undoSlice';
 import type { Shown, ViewerAction } from '../viewer/types';
 import { isExtra } from './sections';
@@ -23,7 +21,6 @@ export interface SectionSets {
 export type Verdicts = readonly [ViewerAction, ViewerAction];
 
 const EFFECTS = { keep: { from: 'marked', to: 'kept' }, delete: { from: 'kept', to: 'marked' } } as const;
-const RETRACES = { undo: { icon: Undo2, keys: ['$mod+z'] }, redo: { icon: Redo2, keys: ['$mod+Shift+z'] } };
 
 const everyPhoto = (set: ReviewSet): readonly ReviewItem[] => set.items;
 
@@ -50,16 +47,17 @@ function verdictOn(
     icon: BADGES[to].icon,
     isDisabled: !sets.some((set) => itemsOf(set).some(changes)),
     onPress() {
-      const items = sets.flatMap((set) => itemsOf(set).filter(changes));
-      if (items[0]) reviewer.dispatch(mark(items, verdict, items[0].assetId));
+      const items = sets.flatMap((set) => itemsOf(set));
+      const first = items.find(changes);
+      if (first) reviewer.dispatch(mark(items, verdict, first.assetId));
     },
   };
 }
 
 export function photoVerdicts({ set, item }: Place, reviewer: Reviewer): Verdicts {
   return [
-    { ...verdictOn([set], () => [item], 'keep', reviewer), label: strings.keep, keys: ['k'] },
-    { ...verdictOn([set], () => [item], 'delete', reviewer), label: strings.delete, keys: ['x'] },
+    { ...verdictOn([set], () => [item], 'keep', reviewer), label: strings.keepThis, keys: ['k'] },
+    { ...verdictOn([set], () => [item], 'delete', reviewer), label: strings.deleteThis, keys: ['x'] },
   ];
 }
 
@@ -93,18 +91,18 @@ export function sectionVerdicts({ section, sets }: SectionSets, reviewer: Review
   ];
 }
 
-/** It goes to the photo where the choice was made, so that the user sees what came back. */
-export function retraceAction(direction: Direction, reviewer: Reviewer, show: (id: AssetId) => void): ViewerAction {
-  const step = reviewer.trail[direction].at(-1);
-  return {
-    ...RETRACES[direction],
-    label: selection[direction],
-    isDisabled: !step,
-    onPress() {
-      reviewer.dispatch(retrace(direction));
-      if (step && reviewer.places.has(step.at)) show(step.at);
+/** Undo and Redo. Each goes to the photo where the choice was made, so that the user sees what came back. */
+export function retraceActions(reviewer: Reviewer, show: (id: AssetId) => void): [ViewerAction, ViewerAction] {
+  const { trail, places, dispatch } = reviewer;
+  const history = {
+    can: { undo: trail.undo.length > 0, redo: trail.redo.length > 0 },
+    retrace(direction: Direction): void {
+      const step = trail[direction].at(-1);
+      dispatch(retrace(direction));
+      if (step && places.has(step.at)) show(step.at);
     },
   };
+  return [retraceAction('undo', history), retraceAction('redo', history)];
 }
 
 /** A photo of the review, in the terms of the viewer and the preview. */
@@ -119,7 +117,7 @@ export function shownOf(place: Place, reviewer: Reviewer): Shown {
     })),
     keeperId: keeperOf(asRanked(set, reviewer), reviewer.marked)?.assetId,
     onMakeKeeper: (id) => reviewer.dispatch(chooseKeeper(reviewer.places.get(id)!)),
-    actions: photoVerdicts(place, reviewer),
+    actions: photoVerdicts(place, reviewer).filter(({ isDisabled }) => !isDisabled),
     strictness: reviewer.sweep.strictness,
   };
 }

@@ -37,6 +37,7 @@ export function captionOf({ set, item }: Place, marks: Marks): string | null {
   if (standing === 'kept' && marks.keeperIds[set.id] === item.assetId) return strings.keepers.chosen;
   if (item.proposal) return REASON_TEXTS[item.proposal.reason];
   if (set.isAlone) return bytesText(item.byteSize, item.isByteSizeEstimated);
-  if (item.assetId !== set.id) return null;
-  return set.section === 'exact' || set.section === 'resaved' ? strings.keepers.original : strings.keepers.best;
+  const isOfCopies = set.section === 'exact' || set.section === 'resaved';
+  if (item.assetId === set.id) return isOfCopies ? strings.keepers.original : strings.keepers.best;
+  return isOfCopies ? null : strings.keepers.runnerUp;
 }

@@ -4,13 +4,12 @@ import type { Listing } from '@photo-cleaner/core/ports';
 import { each, type Work } from '@photo-cleaner/core/work/slices';
 import { useCallback, useMemo } from 'react';
 import { usePlatform } from '../../platform/PlatformContext';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { useAppDispatch } from '../../state/hooks';
 import type { AppDispatch } from '../../state/store';
 import { useListingWork } from '../../state/useListingWork';
-import type { CleanupState } from './state/cleanupState';
 import type { Marks } from './state/marks';
 
-export interface Reviewer extends Marks, Pick<CleanupState, 'trail'> {
+export interface Reviewer extends Marks {
   dispatch: AppDispatch;
   /** For a name or a date. A review also shows while the library has not been listed. */
   photoOf: (id: AssetId) => PhotoRef | undefined;
@@ -25,14 +24,13 @@ function* photosAt(places: Marks['places'], { photos, videos }: Listing): Work<M
 
 export function useReviewer(marks: Marks): Reviewer {
   const dispatch = useAppDispatch();
-  const trail = useAppSelector(({ cleanup }) => cleanup.trail);
   const { kind } = usePlatform();
   const { places } = marks;
   const listed = useListingWork(useCallback((listing: Listing) => photosAt(places, listing), [places]));
   const photos = listed.status === 'done' ? listed.value : undefined;
   const hasPicture = useCallback(({ section }: ReviewSet) => section !== 'videos' || kind === 'phone', [kind]);
   return useMemo(
-    () => ({ ...marks, trail, dispatch, hasPicture, photoOf: (id) => photos?.get(id) }),
-    [marks, trail, dispatch, hasPicture, photos],
+    () => ({ ...marks, dispatch, hasPicture, photoOf: (id) => photos?.get(id) }),
+    [marks, dispatch, hasPicture, photos],
   );
 }

@@ -7,8 +7,8 @@ import { strings as common } from '../../../ui/strings';
 import { Deleting } from '../Deleting';
 import { DiscardButton } from '../DiscardButton';
 import { NoReview } from '../NoReview';
-import { selectDeletion } from '../state/cleanupState';
-import { selectMarks, type Marks } from '../state/marks';
+import { selectCleanup, selectDeletion } from '../state/cleanupState';
+import { marksOf, type Marks } from '../state/marks';
 import { strings } from '../strings';
 import { GoingGrid } from './GoingGrid';
 import { Terms } from './Terms';
@@ -69,6 +69,6 @@ function Confirmation({ marks }: { marks: Marks }): ReactNode {
 }
 
 export function ConfirmationScreen(): ReactNode {
-  const marks = useAppSelector(selectMarks);
+  const marks = marksOf(useAppSelector(selectCleanup));
   return marks ? <Confirmation marks={marks} /> : <NoReview title={words.title} />;
 }

@@ -64,16 +64,16 @@ export function SectionHeading({ row, reviewer }: { row: SectionRow; reviewer: R
   const title = SECTION_TITLES[row.section];
   const marked = reviewer.totals.bySection.get(row.section)!.count;
   return (
-    <View style={[styles.heading, styles.section]}>
-      <View style={styles.words}>
-        <Text heading={2} variant="title">
-          {title}
-        </Text>
-        <Text variant="caption" color="secondary">
+    <View style={styles.section}>
+      <Text heading={2} variant="title" style={styles.title}>
+        {title}
+      </Text>
+      <View style={styles.line}>
+        <Text variant="detail" color="secondary">
           {isExtra(row.section) && marked === 0 ? strings.extraHelp : strings.share(marked, row.count)}
         </Text>
+        <VerdictButtons verdicts={sectionVerdicts(row, reviewer)} subject={title} isFilled isTabStop />
       </View>
-      <VerdictButtons verdicts={sectionVerdicts(row, reviewer)} subject={title} isFilled isTabStop />
     </View>
   );
 }
@@ -89,7 +89,7 @@ export function SetHeading({ set, reviewer, hasCursor }: SetHeadingProps): React
   const { marked } = reviewer;
   const best = reviewer.photoOf(set.items[0]!.assetId);
   return (
-    <View style={styles.heading}>
+    <View style={[styles.line, styles.set]}>
       <View style={styles.words}>
         <Text variant="detail" isStrong>
           {best ? dayText(localDay(best)) : strings.lookAlikes}
@@ -112,19 +112,19 @@ export function SetHeading({ set, reviewer, hasCursor }: SetHeadingProps): React
 }
 
 const useStyles = themedStyles((colors) => ({
-  heading: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: space.md,
-    paddingTop: space.sm,
     paddingBottom: space.xs,
   },
+  set: { paddingTop: space.sm },
+  title: { paddingHorizontal: space.md, marginBottom: -space.xs },
   section: {
-    marginTop: space.lg,
+    marginTop: space.md,
     paddingTop: space.md,
-    paddingBottom: space.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.hairline,
   },

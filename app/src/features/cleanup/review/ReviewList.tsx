@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '../../../ui/theme';
 import { useWorkspaceLayout } from '../../selection/useWorkspaceLayout';
+import { DiscardButton } from '../DiscardButton';
 import { captionOf, standingOf } from '../standing';
 import type { Place } from '../state/marks';
 import type { Reviewer } from '../useReviewer';
@@ -77,12 +78,13 @@ export function ReviewList({ list, reviewer, header, onView }: ReviewListProps):
       getItemType={kindOf}
       maintainVisibleContentPosition={UNANCHORED}
       ListHeaderComponent={header}
-      contentContainerStyle={styles.content}
+      ListFooterComponent={DiscardButton}
+      ListFooterComponentStyle={styles.end}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: space.lg },
+  end: { alignItems: 'center', padding: space.lg },
   photos: { flexDirection: 'row', gap: sizes.gridGap, paddingBottom: sizes.gridGap },
 });

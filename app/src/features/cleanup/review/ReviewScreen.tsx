@@ -3,7 +3,7 @@ import type { SweepSetup } from '@photo-cleaner/core/model/sweep';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useCallback, type ReactNode } from 'react';
-import { useAppDispatch, useSelectorInFront } from '../../../state/hooks';
+import { useAppDispatch } from '../../../state/hooks';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
 import { EmptyState } from '../../../ui/States';
@@ -13,11 +13,11 @@ import { UnjudgedNote } from '../../viewer/UnjudgedNote';
 import { ConfirmationScreen } from '../confirmation/ConfirmationScreen';
 import { Deleting } from '../Deleting';
 import { NoReview } from '../NoReview';
-import { selectDeletion, selectDraft } from '../state/cleanupState';
-import { selectMarks } from '../state/marks';
+import { marksOf } from '../state/marks';
 import { runSweep } from '../state/sweeps';
 import { strings } from '../strings';
 import { useGoHome } from '../useGoHome';
+import { useCleanupInFront } from './useCleanupInFront';
 import { Workspace } from './Workspace';
 
 /** A sweep that finds something opens its review, which takes this one's place. */
@@ -42,9 +42,9 @@ function Sweeping({ setup }: { setup: SweepSetup }): ReactNode {
 }
 
 export function ReviewScreen(): ReactNode {
-  const marks = useSelectorInFront(selectMarks);
-  const draft = useSelectorInFront(selectDraft);
-  const deletion = useSelectorInFront(selectDeletion);
+  const cleanup = useCleanupInFront();
+  const { draft, deletion } = cleanup;
+  const marks = marksOf(cleanup);
   if (deletion) {
     return (
       <Screen title={strings.title}>

@@ -8,7 +8,6 @@ import { EmptyState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { UnjudgedNote } from '../../viewer/UnjudgedNote';
-import { DiscardButton } from '../DiscardButton';
 import type { Marks } from '../state/marks';
 import { strings } from '../strings';
 import { SpaceBar } from './SpaceBar';
@@ -40,12 +39,11 @@ export function Summary({ marks: { sweep, review, totals }, list, onSwipeMode }:
             style={styles.lead}
           />
         )}
-        <DiscardButton />
+        <UnjudgedNote skipped={review.skipped} cloudOnlyIds={review.cloudOnlyIds} />
       </View>
-      <Text variant="caption" color="secondary" isCentered>
+      <Text variant="caption" color="secondary">
         {strings.hint}
       </Text>
-      <UnjudgedNote skipped={review.skipped} cloudOnlyIds={review.cloudOnlyIds} />
     </View>
   );
 }

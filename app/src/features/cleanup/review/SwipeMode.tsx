@@ -16,7 +16,7 @@ import { strings as common } from '../../../ui/strings';
 import { Text } from '../../../ui/Text';
 import { space, ThemeProvider } from '../../../ui/theme';
 import { shortcutsOf } from '../../viewer/stageShortcuts';
-import { leadOf, retraceAction } from '../actions';
+import { leadOf, retraceActions } from '../actions';
 import { strings } from '../strings';
 import type { Reviewer } from '../useReviewer';
 import { SwipedSet } from './SwipedSet';
@@ -49,7 +49,7 @@ function Deck({ sets, reviewer, assetId, onShow, onClose, onContinue }: DeckProp
   useAnnouncement(place ? position : words.finished);
 
   const showRetraced = (id: AssetId): void => onShow(sets.includes(places.get(id)!.set) ? id : assetId);
-  const retraces = [retraceAction('undo', reviewer, showRetraced), retraceAction('redo', reviewer, showRetraced)];
+  const retraces = retraceActions(reviewer, showRetraced);
   const shortcuts = [...shortcutsOf(retraces), { keys: ['Shift+c'], label: strings.continue, run: onContinue }];
   useShortcuts(shortcuts);
 

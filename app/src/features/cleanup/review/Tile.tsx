@@ -1,6 +1,6 @@
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { memo, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { memo, startTransition, useEffect, useOptimistic, useRef, type ComponentRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch } from '../../../state/hooks';
 import { Badge } from '../../../ui/Badge';
@@ -31,8 +31,9 @@ interface TileProps extends Pick<ListControl, 'point' | 'claimFocus'> {
 
 /** Its props are plain values, so that a tap redraws only the tiles that it changes. */
 export const Tile = memo(function Tile(props: TileProps): ReactNode {
-  const { place, standing, caption, name, hasPicture, side, cursor, hasRing, point, claimFocus, onView } = props;
+  const { place, caption, name, hasPicture, side, cursor, hasRing, point, claimFocus, onView } = props;
   const { item, set } = place;
+  const [standing, showStanding] = useOptimistic(props.standing);
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const view = useRef<ComponentRef<typeof View>>(null);
@@ -42,16 +43,21 @@ export const Tile = memo(function Tile(props: TileProps): ReactNode {
     if (cursor && claimFocus()) view.current?.focus();
   }, [cursor, claimFocus]);
 
+  function flip(): void {
+    point(item.assetId);
+    if (isLocked(standing)) return;
+    const isMarked = standing === 'marked';
+    showStanding(isMarked ? 'kept' : 'marked');
+    dispatch(mark([item], isMarked ? 'keep' : 'delete', item.assetId));
+  }
+
   const badge = <Badge {...BADGES[standing]} style={styles.badge} />;
   const look = { label: set.isAlone ? strings.view : strings.compare, onPress: () => onView(item.assetId) };
   const toggle = {
     label: [BADGES[standing].label, ...(hasPicture ? [caption, name] : [name, caption])].filter(Boolean).join(', '),
     accessibilityHint: isLocked(standing) ? undefined : strings.toggleHints[standing],
     tabIndex: cursor ? 0 : -1,
-    onPress(): void {
-      point(item.assetId);
-      if (!isLocked(standing)) dispatch(mark([item], standing === 'marked' ? 'keep' : 'delete', item.assetId));
-    },
+    onPress: () => startTransition(flip),
   } as const;
 
   return (

@@ -10,7 +10,7 @@ import { Screen } from '../../../ui/Screen';
 import { strings as common } from '../../../ui/strings';
 import { useIsWide } from '../../../ui/useLayout';
 import { useWorkspaceLayout } from '../../selection/useWorkspaceLayout';
-import { retraceAction } from '../actions';
+import { retraceActions } from '../actions';
 import { ReviewViewer } from '../ReviewViewer';
 import { isExtra } from '../sections';
 import { confirmMarks } from '../state/choices';
@@ -68,8 +68,9 @@ export function Workspace({ marks }: { marks: Marks }): ReactNode {
   const headerRight = (
     <>
       {isWide && <IconButton icon={Keyboard} label={common.shortcuts} onPress={commands.listKeys} />}
-      <IconButton {...retraceAction('undo', reviewer, list.reveal)} />
-      <IconButton {...retraceAction('redo', reviewer, list.reveal)} />
+      {retraceActions(reviewer, list.reveal).map((action) => (
+        <IconButton key={action.label} {...action} />
+      ))}
     </>
   );
   const summary = <Summary marks={marks} list={list} onSwipeMode={swiped.length > 0 ? commands.swipe : undefined} />;

@@ -4,7 +4,7 @@ import { MOVES } from '../../selection/grid/useCursor';
 import { strings as selection } from '../../selection/strings';
 import { shortcutsOf } from '../../viewer/stageShortcuts';
 import { strings as viewer } from '../../viewer/strings';
-import { photoVerdicts, retraceAction, sectionVerdicts, setVerdicts, type Verdicts } from '../actions';
+import { photoVerdicts, retraceActions, sectionVerdicts, setVerdicts, type Verdicts } from '../actions';
 import { chooseKeeper } from '../state/choices';
 import { strings } from '../strings';
 import type { Reviewer } from '../useReviewer';
@@ -35,7 +35,7 @@ export function reviewShortcuts(reviewer: Reviewer, list: ListControl, commands:
     },
     ...named(setVerdicts(current.set, reviewer), words.inSet),
     ...named(sectionVerdicts(section, reviewer), words.inSection),
-    ...shortcutsOf([retraceAction('undo', reviewer, list.reveal), retraceAction('redo', reviewer, list.reveal)]),
+    ...shortcutsOf(retraceActions(reviewer, list.reveal)),
     { keys: ['c'], label: words.view, run: commands.view },
     { keys: ['s'], label: strings.swipe.title, run: commands.swipe },
     { keys: ['i'], label: words.fold, run: list.toggleFold },

@@ -41,7 +41,7 @@ export function cleanupReducer(
   return cleanupUpdated.match(action) ? { ...state, ...action.payload } : state;
 }
 
-export const selectDraft = ({ cleanup }: RootState): CleanupState['draft'] => cleanup.draft;
+export const selectCleanup = ({ cleanup }: RootState): CleanupState => cleanup;
 export const selectDeletion = ({ cleanup }: RootState): CleanupState['deletion'] => cleanup.deletion;
 export const selectHistory = ({ cleanup }: RootState): CleanupSweep[] => cleanup.history;
 

@@ -4,7 +4,6 @@ import type { AssetId } from '@photo-cleaner/core/model/photo';
 import type { Review, ReviewItem, ReviewSet } from '@photo-cleaner/core/model/review';
 import type { OpenSweep, Removal } from '@photo-cleaner/core/model/sweep';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import type { RootState } from '../../../state/store';
 import type { CleanupState } from './cleanupState';
 
 export interface Place {
@@ -19,7 +18,7 @@ interface Contents {
 }
 
 /** A review as it stands. */
-export interface Marks extends OpenSweep, Contents, Pick<CleanupState, 'keeperIds'> {
+export interface Marks extends OpenSweep, Contents, Pick<CleanupState, 'keeperIds' | 'trail'> {
   marked: ReadonlySet<AssetId>;
   spared: ReadonlySet<AssetId>;
   totals: ReviewTotals;
@@ -32,15 +31,16 @@ const contentsOf = weakMapMemoize((review: Review, deleted: readonly Removal[]):
   return { sets, places };
 });
 
-export const selectMarks: (state: RootState) => Marks | null = createSelector(
-  ({ cleanup }: RootState) => cleanup.open,
-  ({ cleanup }: RootState) => cleanup.keeperIds,
-  (open, keeperIds) => {
+export const marksOf: (cleanup: CleanupState) => Marks | null = createSelector(
+  ({ open }: CleanupState) => open,
+  ({ keeperIds }: CleanupState) => keeperIds,
+  ({ trail }: CleanupState) => trail,
+  (open, keeperIds, trail) => {
     if (!open) return null;
     const contents = contentsOf(open.review, open.sweep.deleted);
     const marked = markedIds(open.sweep);
     const spared = new Set(open.sweep.sparedIds);
-    return { ...open, ...contents, keeperIds, marked, spared, totals: totalsOf(contents.sets, marked) };
+    return { ...open, ...contents, keeperIds, trail, marked, spared, totals: totalsOf(contents.sets, marked) };
   },
 );
 

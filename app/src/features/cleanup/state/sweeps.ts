@@ -111,7 +111,7 @@ export function deleteMarked(report: (outcome: DeleteOutcome) => void): AppThunk
     if (!open || deletion) return;
     const { review } = open;
     const sweep = moveTo(open.sweep, 'confirmed');
-    dispatch(cleanupUpdated({ deletion: 'checking' }));
+    dispatch(cleanupUpdated({ open: { review, sweep }, deletion: 'checking' }));
 
     const unsaved = await dispatch(whyUnsaved());
     const outcome =
