@@ -81,6 +81,23 @@ it('looks closer at glanced photos only where they compete', async () => {
   expect(photos.map(({ analysis }) => analysis.preview)).toEqual(['full', 'full', 'glance']);
 });
 
+it.each([
+  ['no', 'two tries that both stay', { strictness: 'balanced' }, [0.9, 0.8]],
+  ['a', 'two tries of which one goes', { strictness: 'aggressive' }, [0.9, 0.8]],
+  ['a', 'more tries than stay', { strictness: 'balanced' }, [0.9, 0.8, 0.7]],
+  ['no', 'tries that it was not asked to thin', { categories: ['blurry'] }, [0.9, 0.8, 0.7]],
+  ['no', 'the one sharp try beside a shaken one', { strictness: 'balanced' }, [0.9, 0.05]],
+  ['a', 'two tries that could each replace a shaken one', { strictness: 'conservative' }, [0.9, 0.8, 0.05]],
+])('a cleanup takes %s closer look at %s', async (article, _, setup, sharpnesses) => {
+  const tries = sharpnesses.map((sharpness, i) => [
+    `tram${i}`,
+    { scores: { scene: 'tram', sharpness, preview: sharpness > 0.5 ? 'glance' : 'full' } },
+  ]);
+  const world = aWorld(Object.fromEntries(tries));
+  await world.sweep(setup);
+  expect(world.analyzer.analysed.filter((id) => id === 'tram0')).toHaveLength(article === 'a' ? 2 : 1);
+});
+
 const faces = [{ box: { x: -0.1, y: 0.2, width: 0.3, height: 0.4 }, eyesOpen: null }];
 const { photo, analysis } = aJudgedPhoto(
   'a',

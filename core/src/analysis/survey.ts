@@ -26,6 +26,8 @@ export interface SurveyOptions {
   onProgress?: (progress: SurveyProgress) => void;
 }
 
+type RankTest = (set: LookAlikeSet) => boolean;
+
 function* sortOut(
   photos: readonly PhotoRef[],
   findings: Findings,
@@ -43,10 +45,10 @@ function* sortOut(
 }
 
 /** A glance shows that a photo is fine, but not which of two fine ones is better. */
-function* glancedLookAlikes(sets: readonly LookAlikeSet[]): Work<PhotoRef[]> {
+function* glancedLookAlikes(sets: readonly LookAlikeSet[], doesRankMatter: RankTest): Work<PhotoRef[]> {
   const glanced: PhotoRef[] = [];
   yield* each(sets, (set) => {
-    if (set.kind === 'single') return;
+    if (set.kind === 'single' || !doesRankMatter(set)) return;
     for (const { photo, analysis } of photosIn(set)) if (analysis.preview === 'glance') glanced.push(photo);
   });
   return glanced;
@@ -57,6 +59,7 @@ export async function survey(
   photos: readonly PhotoRef[],
   ports: Omit<Ports, 'storage'>,
   { signal, onProgress = () => {} }: SurveyOptions = {},
+  doesRankMatter: RankTest = () => true,
 ): Promise<Survey> {
   const { distance } = ports.analyzer;
   const progress = progressReporter((a, b) => distance(a.analysis, b.analysis) < NEAR_DISTANCE, onProgress);
@@ -86,7 +89,7 @@ export async function survey(
     const { judged, skipped } = await inSlices(sortOut(timeline, findings), signal);
     await addHashes(judged, ports, signal, (hashed) => progress.report('comparing', hashed));
     const sets = await inSlices(findSets(judged, distance), signal);
-    const glanced = await inSlices(glancedLookAlikes(sets), signal);
+    const glanced = await inSlices(glancedLookAlikes(sets, doesRankMatter), signal);
     if (glanced.length === 0) return { photos: judged, sets, skipped };
     await analyse(glanced, 'close', 'lookingCloser', glanced.length);
   }
