@@ -41,7 +41,7 @@ it('deletes, tells the result on Home, and lists in History what went', async ()
 
   await press(/^History/);
   expect(screen.getByText(/open Recently Deleted/)).toBeTruthy();
-  await press(/6 MB, 3 photos\. Recoverable until/);
+  await press(/3 photos, 6 MB\. Recoverable until/);
   expect(screen.getAllByText(/^tram[234]\.jpg$/)).toHaveLength(3);
 });
 

@@ -24,7 +24,6 @@ export function DiscardButton(): ReactNode {
       <Dialog
         title={words.question}
         message={words.help}
-        cancelLabel={words.stay}
         confirm={{ label: words.confirm, onPress: () => setStep('agreed') }}
         isOpen={step === 'asking'}
         onClose={() => setStep('idle')}

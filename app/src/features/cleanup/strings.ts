@@ -103,7 +103,6 @@ export const strings = {
     question: 'Discard this cleanup?',
     help: 'Nothing more is deleted, and photos that you kept stay kept.',
     confirm: 'Discard cleanup',
-    stay: 'Go on',
   },
   keys: {
     toggle: 'Keep or delete the photo',

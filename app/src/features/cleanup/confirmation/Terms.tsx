@@ -9,6 +9,7 @@ import { Banner } from '../../../ui/Banner';
 import { Icon, type Glyph } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { centredColumn, space } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/useLayout';
 import { strings } from '../strings';
 import type { Setback } from './useDeletion';
 
@@ -37,12 +38,13 @@ function SetbackBanner({ setback }: { setback: Setback }): ReactNode {
 /** What the user agrees to by deleting, under what became of their last try. */
 export function Terms({ totals, setback }: { totals: ReviewTotals; setback: Setback | null }): ReactNode {
   const { kind } = usePlatform();
+  const hasLargeText = useHasLargeText();
   const { count, setsLosingEveryPhoto } = totals;
   return (
     <View style={styles.terms}>
       {setback && <SetbackBanner setback={setback} />}
       <View style={styles.question}>
-        <Text heading={2} variant="largeTitle">
+        <Text heading={2} variant={hasLargeText ? 'title' : 'largeTitle'}>
           {count > 0 ? words.question(totals) : strings.toDelete(totals)}
         </Text>
         <Text color="secondary">{count > 0 ? strings.frees(totals) : words.nothingHelp}</Text>

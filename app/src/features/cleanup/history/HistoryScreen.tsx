@@ -24,13 +24,13 @@ const dateOf = (time: number): string => dayText(deviceDay(time));
 function SweepRow({ sweep, onPress }: { sweep: CleanupSweep; onPress: () => void }): ReactNode {
   const { kind } = usePlatform();
   const [now] = useState(Date.now);
+  const amount = `${removedText(sweep.deleted)}, ${bytesText(sweep.bytesFreed)}`;
   const expiry = endOf(sweep) + RECOVERY_DAYS * DAY;
   const recovery = expiry > now ? words.recoverableUntil(dateOf(expiry)) : words.expired;
   return (
     <Row
       label={dateOf(endOf(sweep))}
-      value={bytesText(sweep.bytesFreed)}
-      detail={[removedText(sweep.deleted), kind === 'phone' && recovery].filter(Boolean).join('. ')}
+      detail={kind === 'phone' ? `${amount}. ${recovery}` : amount}
       hasChevron
       onPress={onPress}
     />

@@ -74,5 +74,5 @@ const useStyles = themedStyles((colors) => ({
   entry: { width: '33.3%', minWidth: 118, minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: 6 },
   whole: { width: '100%', paddingRight: space.md },
   words: { flex: 1 },
-  inLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  inLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
 }));
