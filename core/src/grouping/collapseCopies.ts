@@ -1,13 +1,14 @@
-import { isSignature } from '../likeness/signature';
 import type { JudgedPhoto } from '../model/analysis';
 import type { Shot } from '../model/lookAlikes';
 import type { PhotoRef } from '../model/photo';
-import type { Work } from '../work/slices';
+import { cached } from '../work/collections';
+import { each, type Work } from '../work/slices';
 import { rankedByWhatTheyCarry } from './copyRank';
 import { areSeparateCaptures, copyError } from './resaved';
 import { SignatureIndex } from './signatureIndex';
 
-const COMPARISONS_AT_ONCE = 64;
+const COMPARISONS_AT_ONCE = 128;
+const NO_COPIES: readonly JudgedPhoto[] = [];
 
 class CopySet {
   readonly shot: { original: JudgedPhoto; copies: JudgedPhoto[] };
@@ -47,31 +48,62 @@ function closestOf(candidates: readonly CopySet[], judged: JudgedPhoto): CopySet
   return closest;
 }
 
-/** Takes the files that carry most first, so that every copy is compared with the very file that will be kept. */
-export function* collapseCopies(photos: readonly JudgedPhoto[]): Work<Shot[]> {
-  const shots: Shot[] = [];
-  const byHash = new Map<string | null, CopySet>();
-  const index = new SignatureIndex<CopySet>();
+/** `each`, for a `visit` that says how many other files it had to look at. */
+function* eachCompared(photos: readonly JudgedPhoto[], visit: (judged: JudgedPhoto) => number): Work<void> {
   let comparisons = 0;
-  for (const judged of yield* rankedByWhatTheyCarry(photos)) {
-    const { contentHash, signature } = judged.analysis;
-    let set = byHash.get(contentHash);
-    if (!set && isSignature(signature)) {
-      const candidates = index.candidatesFor(judged);
-      comparisons += candidates.length;
-      set = closestOf(candidates, judged);
-    }
+  for (const judged of photos) {
+    comparisons += 1 + visit(judged);
+    if (comparisons < COMPARISONS_AT_ONCE) continue;
+    comparisons = 0;
+    yield;
+  }
+}
+
+/** The files that share a hash or a place in the index with another. Most do not, and need no ranking. */
+function* suspectsAmong(photos: readonly JudgedPhoto[]): Work<Set<JudgedPhoto>> {
+  const suspects = new Set<JudgedPhoto>();
+  const byHash = new Map<string, JudgedPhoto>();
+  const index = new SignatureIndex();
+  yield* eachCompared(photos, (judged) => {
+    const { contentHash } = judged.analysis;
+    const twin = contentHash === null ? judged : cached(byHash, contentHash, () => judged);
+    if (twin !== judged) suspects.add(twin).add(judged);
+    const candidates = index.candidatesFor(judged);
+    for (const candidate of candidates) suspects.add(candidate).add(judged);
+    index.add(judged);
+    return candidates.length;
+  });
+  return suspects;
+}
+
+/** Takes the files that carry most first, so that every copy is compared with the very file that will be kept. */
+function* setsByOriginal(photos: readonly JudgedPhoto[]): Work<Map<JudgedPhoto, CopySet>> {
+  const sets = new Map<JudgedPhoto, CopySet>();
+  const byHash = new Map<string | null, CopySet>();
+  const index = new SignatureIndex();
+  yield* eachCompared(yield* rankedByWhatTheyCarry(photos), (judged) => {
+    const { contentHash } = judged.analysis;
+    const candidates = byHash.has(contentHash) ? [] : index.candidatesFor(judged).map((kept) => sets.get(kept)!);
+    let set = byHash.get(contentHash) ?? closestOf(candidates, judged);
     if (set) set.add(judged);
     else {
-      set = new CopySet(judged);
-      shots.push(set.shot);
-      if (isSignature(signature)) index.add(judged, set);
+      sets.set(judged, (set = new CopySet(judged)));
+      index.add(judged);
     }
     if (contentHash !== null) byHash.set(contentHash, set);
-    if (++comparisons >= COMPARISONS_AT_ONCE) {
-      comparisons = 0;
-      yield;
-    }
-  }
+    return candidates.length;
+  });
+  return sets;
+}
+
+/** The shots come in the order that their originals have in `photos`. */
+export function* collapseCopies(photos: readonly JudgedPhoto[]): Work<Shot[]> {
+  const suspects = yield* suspectsAmong(photos);
+  const sets = yield* setsByOriginal([...suspects]);
+  const shots: Shot[] = [];
+  yield* each(photos, (judged) => {
+    const shot = suspects.has(judged) ? sets.get(judged)?.shot : { original: judged, copies: NO_COPIES };
+    if (shot) shots.push(shot);
+  });
   return shots;
 }

@@ -4,29 +4,22 @@ import { each, sorted, type Work } from '../work/slices';
 import { clockSecondOf, subSecondsOf } from './captureTime';
 import { formatOf } from './fileFormat';
 
-export type CopyAdvantage = 'favorite' | 'edited' | 'liveOrRaw' | 'metadata' | 'pixels' | 'albums' | 'older' | 'name';
-
 /** Weightiest first, and more is better. Scores play no part, since a sharpened export outscores its original. */
-const GROUNDS: readonly { name: CopyAdvantage; of: (photo: PhotoRef) => number }[] = [
-  { name: 'favorite', of: (photo) => Number(photo.isFavorite) },
-  { name: 'edited', of: (photo) => Number(hasSubtype(photo, 'edited')) },
-  { name: 'liveOrRaw', of: (photo) => Number(hasSubtype(photo, 'live') || hasSubtype(photo, 'raw')) },
-  { name: 'metadata', of: (photo) => Number(photo.hasCameraTime) },
-  { name: 'metadata', of: (photo) => photo.metadataCount },
-  { name: 'pixels', of: (photo) => photo.width * photo.height },
+const GROUNDS: readonly ((photo: PhotoRef) => number)[] = [
+  (photo) => Number(photo.isFavorite),
+  (photo) => Number(hasSubtype(photo, 'edited')),
+  (photo) => Number(hasSubtype(photo, 'live') || hasSubtype(photo, 'raw')),
+  (photo) => Number(photo.hasCameraTime),
+  (photo) => photo.metadataCount,
+  (photo) => photo.width * photo.height,
   // A JPEG exported from a HEIC came later, though it has the same date, metadata and pixels.
-  { name: 'older', of: (photo) => Number(formatOf(photo) === 'heic') },
-  { name: 'metadata', of: (photo) => Number(subSecondsOf(photo) > 0) },
-  { name: 'albums', of: (photo) => photo.albumIds.length },
-  { name: 'older', of: (photo) => -clockSecondOf(photo) },
+  (photo) => Number(formatOf(photo) === 'heic'),
+  (photo) => Number(subSecondsOf(photo) > 0),
+  (photo) => photo.albumIds.length,
+  (photo) => -clockSecondOf(photo),
   // Copying adds to a name: "IMG_1 (1)", "IMG_1 copy".
-  { name: 'name', of: (photo) => -photo.fileName.length },
+  (photo) => -photo.fileName.length,
 ];
-
-/** The first ground on which `a` beats `b`. Where they are level on all, the order of their names decides. */
-export function copyAdvantage(a: PhotoRef, b: PhotoRef): CopyAdvantage {
-  return GROUNDS.find((ground) => ground.of(a) > ground.of(b))?.name ?? 'name';
-}
 
 interface Weighed {
   judged: JudgedPhoto;
@@ -43,7 +36,7 @@ function mostFirst(a: Weighed, b: Weighed): number {
 
 export function* rankedByWhatTheyCarry(photos: readonly JudgedPhoto[]): Work<JudgedPhoto[]> {
   const weighed: Weighed[] = [];
-  yield* each(photos, (judged) => weighed.push({ judged, amounts: GROUNDS.map(({ of }) => of(judged.photo)) }));
+  yield* each(photos, (judged) => weighed.push({ judged, amounts: GROUNDS.map((ground) => ground(judged.photo)) }));
   const ranked: JudgedPhoto[] = [];
   yield* each(yield* sorted(weighed, mostFirst), ({ judged }) => ranked.push(judged));
   return ranked;

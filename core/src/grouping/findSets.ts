@@ -1,23 +1,24 @@
 import type { JudgedPhoto } from '../model/analysis';
 import type { LookAlikeSet, Shot } from '../model/lookAlikes';
+import { inCaptureOrder } from '../model/photo';
 import type { Distance } from '../ports';
 import { addTo } from '../work/collections';
 import { each, sorted, type Work } from '../work/slices';
 import { collapseCopies } from './collapseCopies';
 import { canBeARetake, nearSets } from './nearSets';
-import { bestFirst, byQuality, entrantsInCaptureOrder, type Entrant } from './shotRank';
+import { bestFirst, byQuality, entrantsOf, type Entrant, type Standing } from './shotRank';
 
 const burstIdOf = ({ shot }: Entrant): string | null => shot.original.photo.burstId;
 
 /** Puts every photo into exactly one set. Sets come best first, whatever the order of `photos`. */
 export function* findSets(photos: readonly JudgedPhoto[], distance: Distance): Work<LookAlikeSet[]> {
-  const entrants = yield* entrantsInCaptureOrder(yield* collapseCopies(photos));
+  const timeline = yield* sorted(photos, (a, b) => inCaptureOrder(a.photo, b.photo));
+  const entrants = yield* entrantsOf(yield* collapseCopies(timeline));
 
-  const bests: Entrant[] = [];
-  const setsByBest = new Map<Entrant, LookAlikeSet>();
+  const found: (Standing & { set: LookAlikeSet })[] = [];
   const addSet = (kind: LookAlikeSet['kind'], ranked: readonly Entrant[]): void => {
-    bests.push(ranked[0]!);
-    setsByBest.set(ranked[0]!, { kind, shots: ranked.map(({ shot }) => shot) as [Shot, ...Shot[]] });
+    const { quality, order } = ranked[0]!;
+    found.push({ quality, order, set: { kind, shots: ranked.map(({ shot }) => shot) as [Shot, ...Shot[]] } });
   };
 
   const bursts = new Map<string | null, Entrant[]>();
@@ -39,6 +40,6 @@ export function* findSets(photos: readonly JudgedPhoto[], distance: Distance): W
   yield* each(yield* nearSets(comparable, distance), (ranked) => addSet(ranked.length > 1 ? 'near' : 'single', ranked));
 
   const sets: LookAlikeSet[] = [];
-  yield* each(yield* sorted(bests, byQuality), (best) => sets.push(setsByBest.get(best)!));
+  yield* each(yield* sorted(found, byQuality), ({ set }) => sets.push(set));
   return sets;
 }

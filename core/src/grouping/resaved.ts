@@ -1,4 +1,5 @@
 import { resavingError } from '../likeness/resavingError';
+import { isSignature } from '../likeness/signature';
 import type { JudgedPhoto, PhotoAnalysis } from '../model/analysis';
 import { hasSubtype, type PhotoRef } from '../model/photo';
 import { haveDifferentCaptureTimes, subSecondsOf } from './captureTime';
@@ -55,10 +56,15 @@ function scoreDifferently(a: JudgedPhoto, b: JudgedPhoto): boolean {
   return first !== null && second !== null && Math.abs(first - second) > SCORE_DRIFT.eyesOpen;
 }
 
+/** Screenshots and dark or blank frames have the same signature while holding different things. */
+export function canBeToldBySignature({ photo, analysis: { content, signature } }: JudgedPhoto): boolean {
+  return (content === 'scene' || content === 'page') && isSignature(signature) && !hasSubtype(photo, 'screenshot');
+}
+
 /** Two scans of one form differ only in small print. Two photos of a page also differ in light and angle. */
-function canBeToldBySignature({ photo, analysis }: JudgedPhoto, other: JudgedPhoto): boolean {
-  if (hasSubtype(photo, 'screenshot')) return false;
-  return analysis.content === 'page' ? photo.hasCameraTime || other.photo.hasCameraTime : analysis.content === 'scene';
+function mayBeScans(a: JudgedPhoto, b: JudgedPhoto): boolean {
+  if (a.photo.hasCameraTime || b.photo.hasCameraTime) return false;
+  return a.analysis.content === 'page' || b.analysis.content === 'page';
 }
 
 export function areSeparateCaptures(a: PhotoRef, b: PhotoRef): boolean {
@@ -68,7 +74,7 @@ export function areSeparateCaptures(a: PhotoRef, b: PhotoRef): boolean {
 /** How far apart two files are that could be one picture, resized, recompressed or converted. Otherwise infinity. */
 export function copyError(a: JudgedPhoto, b: JudgedPhoto): number {
   if (areSeparateCaptures(a.photo, b.photo) || !haveSameShape(a.photo, b.photo)) return Infinity;
-  if (!canBeToldBySignature(a, b) || !canBeToldBySignature(b, a)) return Infinity;
+  if (!canBeToldBySignature(a) || !canBeToldBySignature(b) || mayBeScans(a, b)) return Infinity;
   if (scoreDifferently(a, b) || mayBeTwoFrames(a, b)) return Infinity;
   const isSameSize = a.photo.width === b.photo.width && a.analysis.preview === 'full' && b.analysis.preview === 'full';
   return resavingError(a.analysis.signature, b.analysis.signature, isSameSize ? 'sameSize' : 'resized');

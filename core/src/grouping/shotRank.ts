@@ -1,6 +1,5 @@
 import type { Shot } from '../model/lookAlikes';
-import { inCaptureOrder } from '../model/photo';
-import { each, sorted, type Work } from '../work/slices';
+import { each, type Work } from '../work/slices';
 
 /** A shot with all that ranking reads of it in one place, which makes sorting a large library several times faster. */
 export interface Entrant {
@@ -12,9 +11,8 @@ export interface Entrant {
   isQualityAGuess: boolean;
 }
 
-export function* entrantsInCaptureOrder(shots: readonly Shot[]): Work<Entrant[]> {
+export function* entrantsOf(timeline: readonly Shot[]): Work<Entrant[]> {
   const entrants: Entrant[] = [];
-  const timeline = yield* sorted(shots, (a, b) => inCaptureOrder(a.original.photo, b.original.photo));
   yield* each(timeline, (shot, order) => {
     const { photo, analysis } = shot.original;
     const isQualityAGuess = analysis.preview === 'tooSmall';
@@ -23,7 +21,9 @@ export function* entrantsInCaptureOrder(shots: readonly Shot[]): Work<Entrant[]>
   return entrants;
 }
 
-export function byQuality(a: Entrant, b: Entrant): number {
+export type Standing = Pick<Entrant, 'quality' | 'order'>;
+
+export function byQuality(a: Standing, b: Standing): number {
   return b.quality - a.quality || a.order - b.order;
 }
 

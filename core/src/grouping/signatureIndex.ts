@@ -1,12 +1,16 @@
-import { QUARTER_TOLERANCE } from '../likeness/resavingError';
+import { haveSameQuarters, QUARTER_TOLERANCE } from '../likeness/resavingError';
 import { QUARTERS } from '../likeness/signature';
 import type { JudgedPhoto } from '../model/analysis';
 import { secondInQuarterHour } from './captureTime';
+import { canBeToldBySignature } from './resaved';
 
 const CELL_BITS = 2;
 const KEY_BITS = 8 - CELL_BITS;
-/** Thousands of frames of a time-lapse fall into one cell. Missing a copy there is cheaper than comparing all. */
-const CELL_CAPACITY = 32;
+/**
+ * Enough for the night photos of a large library, which share a few dark cells. Thousands of frames of a time-lapse
+ * fall into one, and missing an undated copy there is cheaper than comparing all with all.
+ */
+const CELL_CAPACITY = 256;
 
 const UNTIMED = -1;
 const ANY_TIME = -2;
@@ -31,36 +35,41 @@ function cellsAround(signature: Uint8Array): number[] {
 }
 
 /** Narrows a library to the few photos that could be copies of one, by capture time and the brightness of each quarter. */
-export class SignatureIndex<Item> {
-  private readonly shelves = new Map<number, Map<number, Item[]>>();
+export class SignatureIndex {
+  private readonly shelves = new Map<number, Map<number, JudgedPhoto[]>>();
 
-  add({ photo, analysis }: JudgedPhoto, item: Item): void {
+  add(judged: JudgedPhoto): void {
+    if (!canBeToldBySignature(judged)) return;
+    const { photo, analysis } = judged;
     const cell = cellOf(analysis.signature);
-    this.shelve(ANY_TIME, cell, item);
-    this.shelve(photo.hasCameraTime ? secondInQuarterHour(photo) : UNTIMED, cell, item);
+    this.shelve(ANY_TIME, cell, judged);
+    this.shelve(photo.hasCameraTime ? secondInQuarterHour(photo) : UNTIMED, cell, judged);
   }
 
-  candidatesFor({ photo, analysis }: JudgedPhoto): Item[] {
+  candidatesFor(judged: JudgedPhoto): JudgedPhoto[] {
+    const found: JudgedPhoto[] = [];
+    if (!canBeToldBySignature(judged)) return found;
+    const { photo, analysis } = judged;
     const cells = cellsAround(analysis.signature);
-    if (!photo.hasCameraTime) return this.itemsOn(ANY_TIME, cells);
-    return this.itemsOn(secondInQuarterHour(photo), cells).concat(this.itemsOn(UNTIMED, cells));
+    const gather = (time: number): void => {
+      const shelf = this.shelves.get(time);
+      for (let i = 0; shelf && i < cells.length; i++) {
+        const others = shelf.get(cells[i]!);
+        for (let j = 0; others && j < others.length; j++) {
+          if (haveSameQuarters(others[j]!.analysis.signature, analysis.signature)) found.push(others[j]!);
+        }
+      }
+    };
+    if (photo.hasCameraTime) gather(secondInQuarterHour(photo));
+    gather(photo.hasCameraTime ? UNTIMED : ANY_TIME);
+    return found;
   }
 
-  private shelve(time: number, cell: number, item: Item): void {
+  private shelve(time: number, cell: number, judged: JudgedPhoto): void {
     let shelf = this.shelves.get(time);
     if (!shelf) this.shelves.set(time, (shelf = new Map()));
-    const items = shelf.get(cell);
-    if (!items) shelf.set(cell, [item]);
-    else if (items.length < CELL_CAPACITY) items.push(item);
-  }
-
-  private itemsOn(time: number, cells: readonly number[]): Item[] {
-    const shelf = this.shelves.get(time);
-    const found: Item[] = [];
-    for (let i = 0; shelf && i < cells.length; i++) {
-      const items = shelf.get(cells[i]!);
-      if (items) found.push(...items);
-    }
-    return found;
+    const others = shelf.get(cell);
+    if (!others) shelf.set(cell, [judged]);
+    else if (others.length < CELL_CAPACITY) others.push(judged);
   }
 }

@@ -7,7 +7,7 @@ import { SKETCH_LENGTH, sketchOf } from './sketch';
 export const NEAR_DISTANCE = 0.35;
 
 const STEPS_PER_UNIT = 180;
-const LEADING_LENGTH = 64;
+export const LEADING_LENGTH = 64;
 
 /** Quantises a vector on the scale of `NEAR_DISTANCE`. Values beyond ±0.7 are clipped. */
 export function toPrint(values: ArrayLike<number>): Int8Array {
@@ -30,24 +30,47 @@ export function printFrom(
   return toPrint([...sketchOf(features).map((value) => value * stretch), plainness]);
 }
 
-function distanceOver(length: number, a: Int8Array, b: Int8Array): number {
-  const end = Math.min(length, a.length, b.length);
+/** Gives up once it is past `limit`. It takes four at a time, since without a JIT the loop itself is a third of the cost. */
+export function sumOfSquares(a: Int8Array, b: Int8Array, start: number, end: number, limit: number): number {
   let sum = 0;
-  for (let i = 0; i < end; i++) {
+  let i = start;
+  for (const last = end - 4; i <= last; i++) {
+    const first = a[i]! - b[i]!;
+    const second = a[++i]! - b[i]!;
+    const third = a[++i]! - b[i]!;
+    const fourth = a[++i]! - b[i]!;
+    sum += first * first + second * second + third * third + fourth * fourth;
+    if (sum > limit) return sum;
+  }
+  for (; i < end; i++) {
     const gap = a[i]! - b[i]!;
     sum += gap * gap;
   }
-  return Math.sqrt((sum * LEADING_LENGTH) / Math.max(end, LEADING_LENGTH)) / STEPS_PER_UNIT;
+  return sum;
 }
+
+export const squaresAt = (gap: number, length: number): number =>
+  Math.ceil((gap * gap * STEPS_PER_UNIT * STEPS_PER_UNIT * length) / LEADING_LENGTH);
+
+export const gapAt = (squares: number, length: number): number =>
+  Math.sqrt((squares * LEADING_LENGTH) / length) / STEPS_PER_UNIT;
 
 /** A cheap estimate from the leading numbers: about 0.35 for retakes, 0.7 or more for unrelated scenes. */
 export function printDistance(a: Int8Array, b: Int8Array): number {
-  return distanceOver(LEADING_LENGTH, a, b);
+  return gapAt(sumOfSquares(a, b, 0, Math.min(LEADING_LENGTH, a.length, b.length), Infinity), LEADING_LENGTH);
 }
 
-/** The same distance, more exactly. */
-export function wholePrintDistance(a: Int8Array, b: Int8Array): number {
-  return distanceOver(SKETCH_LENGTH, a, b);
+/** Gives the same distance more exactly, or infinity as soon as it or its estimate is seen to reach its limit. */
+export function wholePrintDistance(limits: { estimate: number; gap: number }): (a: Int8Array, b: Int8Array) => number {
+  const leadingLimit = squaresAt(limits.estimate, LEADING_LENGTH);
+  const limit = squaresAt(limits.gap, SKETCH_LENGTH);
+  return (a, b) => {
+    if (a.length < SKETCH_LENGTH || b.length < SKETCH_LENGTH) return Infinity;
+    const leading = sumOfSquares(a, b, 0, LEADING_LENGTH, leadingLimit);
+    if (leading >= leadingLimit) return Infinity;
+    const squares = leading + sumOfSquares(a, b, LEADING_LENGTH, SKETCH_LENGTH, limit - leading);
+    return squares < limit ? gapAt(squares, SKETCH_LENGTH) : Infinity;
+  };
 }
 
 /** The gap between two prints, brought below `NEAR_DISTANCE` where the pictures line up, and above where they do not. */
@@ -60,7 +83,7 @@ export function checkedByAlignment(gap: number, a: Likeness, b: Likeness, needed
 const NEEDED = { bendGap: 0.53, atBend: 8.4, slopeBelow: 12, slopeAbove: 5 };
 /** Any two stretches of gravel or grass have all but the same print, so that alone is no sign of a retake. */
 const ONE_TEXTURE = { gapBelow: 0.22, needed: 6 };
-const WORTH_ALIGNING_BELOW = 0.9;
+const gapWorthAligning = wholePrintDistance({ estimate: 0.9, gap: Infinity });
 
 function alignmentNeeded(gap: number): number {
   if (gap < ONE_TEXTURE.gapBelow) return ONE_TEXTURE.needed;
@@ -72,9 +95,8 @@ const plainnessOf = (print: Int8Array): number => (print[SKETCH_LENGTH] ?? 0) / 
 
 /** For the computer's prints. */
 export const distance: Distance = (a, b) => {
-  const estimate = printDistance(a.featurePrint, b.featurePrint);
-  if (estimate >= WORTH_ALIGNING_BELOW) return estimate;
-  const gap = wholePrintDistance(a.featurePrint, b.featurePrint);
+  const gap = gapWorthAligning(a.featurePrint, b.featurePrint);
+  if (gap === Infinity) return gap;
   const needed = alignmentNeeded(Math.sqrt(gap * gap + plainnessOf(a.featurePrint) * plainnessOf(b.featurePrint)));
   return checkedByAlignment(gap, a, b, needed);
 };

@@ -1,4 +1,4 @@
-import { isSignature, MOSAIC_START, PATTERN_START, SIDE } from './signature';
+import { isSignature, MOSAIC_START, PATTERN_START, QUARTERS, SIDE } from './signature';
 
 export const QUARTER_TOLERANCE = 1;
 
@@ -27,12 +27,14 @@ function detailOf(signature: Uint8Array): number {
   return sum / (CELLS - NEIGHBOUR);
 }
 
+export function haveSameQuarters(a: Uint8Array, b: Uint8Array): boolean {
+  for (let i = 0; i < QUARTERS; i++) if (Math.abs(a[i]! - b[i]!) > QUARTER_TOLERANCE) return false;
+  return true;
+}
+
 /** The mean error between two signatures, or infinity where saving the picture again cannot explain it. */
 export function resavingError(a: Uint8Array, b: Uint8Array, sizes: keyof typeof TOLERANCES): number {
-  if (!isSignature(a) || !isSignature(b)) return Infinity;
-  for (let i = 0; i < MOSAIC_START; i++) {
-    if (Math.abs(a[i]! - b[i]!) > QUARTER_TOLERANCE) return Infinity;
-  }
+  if (!isSignature(a) || !isSignature(b) || !haveSameQuarters(a, b)) return Infinity;
   let sum = 0;
   let peak = 0;
   for (let i = MOSAIC_START; i < PATTERN_START; i++) {

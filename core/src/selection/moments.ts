@@ -1,6 +1,7 @@
 import type { JudgedPhoto } from '../model/analysis';
 import { HOUR } from '../model/time';
 import { kmBetween, positionOf, type Position } from '../trips/geo';
+import { each, type Work } from '../work/slices';
 
 const NEW_MOMENT = { gap: 2 * HOUR, moveKm: 1 };
 
@@ -11,11 +12,11 @@ export interface Moment {
 }
 
 /** The moment of each photo, given in capture order. */
-export function momentsOf(timeline: readonly JudgedPhoto[]): Map<JudgedPhoto, Moment> {
+export function* momentsOf(timeline: readonly JudgedPhoto[]): Work<Map<JudgedPhoto, Moment>> {
   const moments = new Map<JudgedPhoto, Moment>();
   let moment: Moment = { startsAt: -Infinity, position: null };
   let lastAt = -Infinity;
-  for (const judged of timeline) {
+  yield* each(timeline, (judged) => {
     const { createdAt, location } = judged.photo;
     const position = location ? positionOf(location) : moment.position;
     const hasMoved = position && moment.position && kmBetween(position, moment.position) >= NEW_MOMENT.moveKm;
@@ -23,6 +24,6 @@ export function momentsOf(timeline: readonly JudgedPhoto[]): Map<JudgedPhoto, Mo
     moment.position = position;
     lastAt = createdAt;
     moments.set(judged, moment);
-  }
+  });
   return moments;
 }

@@ -4,7 +4,7 @@ import { photosIn, type LookAlikeSet } from '../model/lookAlikes';
 import type { AssetId } from '../model/photo';
 import type { Choice } from '../model/selection';
 import { cached } from '../work/collections';
-import type { Work } from '../work/slices';
+import { each, type Work } from '../work/slices';
 import { momentsOf } from './moments';
 import { noveltyTable } from './novelty';
 import { applyPins } from './pins';
@@ -56,20 +56,22 @@ function replayable<Item>(source: Iterator<Item>): Iterable<Item> {
   };
 }
 
-export function createPicker({ photos, sets }: Pick<Survey, 'photos' | 'sets'>): Picker {
-  const { leads, runnersUp, lastResorts, copies } = tiersOf(sets);
-  const novelty = noveltyTable(leads);
-  const moments = momentsOf(photos);
-  const setOf = new Map(sets.flatMap((set) => photosIn(set).map((judged) => [judged, set] as const)));
-  const candidates = new Map(
-    photos.map((judged, index) => [judged.photo.assetId, { judged, set: setOf.get(judged)!, index }]),
-  );
+export function* createPicker({ photos, sets }: Pick<Survey, 'photos' | 'sets'>): Work<Picker> {
+  const { leads, runnersUp, lastResorts, copies } = yield* tiersOf(sets);
+  const novelty = yield* noveltyTable(leads);
+  const moments = yield* momentsOf(photos);
+  const setOf = new Map<JudgedPhoto, LookAlikeSet>();
+  yield* each(sets, (set) => photosIn(set).forEach((judged) => setOf.set(judged, set)));
+  const candidates = new Map<AssetId, Candidate>();
+  yield* each(photos, (judged, index) => {
+    candidates.set(judged.photo.assetId, { judged, set: setOf.get(judged)!, index });
+  });
   const orders = new Map<number | null, Iterable<JudgedPhoto>>();
 
   function* wholeOrder(diversity: number | null): Generator<JudgedPhoto> {
     if (diversity === null) yield* storyOrder(leads, moments);
     else yield* diversity === 0 ? leads : weightedOrder(leads, novelty, diversity / 100);
-    yield* [...runnersUp, ...lastResorts, ...copies];
+    for (const tier of [runnersUp, lastResorts, copies]) yield* tier;
   }
 
   const present = (ids: readonly AssetId[]): Set<JudgedPhoto> =>

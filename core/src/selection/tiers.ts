@@ -1,6 +1,7 @@
 import type { JudgedPhoto } from '../model/analysis';
 import type { LookAlikeSet } from '../model/lookAlikes';
 import { compareText, hasSubtype } from '../model/photo';
+import { each, sorted, type Work } from '../work/slices';
 
 /** Each best first. A selection takes all of one tier before any of the next. */
 export interface Tiers {
@@ -23,15 +24,15 @@ function bestFirst(a: JudgedPhoto, b: JudgedPhoto): number {
   return b.analysis.quality - a.analysis.quality || compareText(a.photo.assetId, b.photo.assetId);
 }
 
-export function tiersOf(sets: readonly LookAlikeSet[]): Tiers {
+export function* tiersOf(sets: readonly LookAlikeSet[]): Work<Tiers> {
   const tiers: Tiers = { leads: [], runnersUp: [], lastResorts: [], copies: [] };
-  for (const set of sets) {
+  yield* each(sets, (set) => {
     const lead = leadOf(set);
     for (const { original, copies } of set.shots) {
       tiers[original === lead ? 'leads' : isLastResort(original) ? 'lastResorts' : 'runnersUp'].push(original);
       for (const copy of copies) tiers.copies.push(copy);
     }
-  }
-  for (const tier of Object.values(tiers) as JudgedPhoto[][]) tier.sort(bestFirst);
+  });
+  for (const name of Object.keys(tiers) as (keyof Tiers)[]) tiers[name] = yield* sorted(tiers[name], bestFirst);
   return tiers;
 }

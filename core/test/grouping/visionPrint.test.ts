@@ -16,9 +16,11 @@ function photoAt(gap: number, picture: number) {
   return { featurePrint: fromVisionPrint(values), signature: signatureOfPicture(picture) };
 }
 
+const gapBetween = wholePrintDistance({ estimate: Infinity, gap: Infinity });
+
 it.each([0.2, 0.35, 0.7, 1.2])("keeps Vision's distance of %d to within 15%", (gap) => {
   for (let picture = 1; picture <= 10; picture++) {
-    const kept = wholePrintDistance(photoAt(0, 1).featurePrint, photoAt(gap, picture).featurePrint);
+    const kept = gapBetween(photoAt(0, 1).featurePrint, photoAt(gap, picture).featurePrint);
     expect(Math.abs(kept / gap - 1)).toBeLessThan(0.15);
   }
 });

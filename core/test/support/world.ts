@@ -9,6 +9,7 @@ import type { PhotoRef } from '../../src/model/photo';
 import type { OpenSweep, SweepSetup } from '../../src/model/sweep';
 import { createPicker } from '../../src/selection/picker';
 import { NO_LIMITS } from '../../src/tier/limits';
+import { atOnce } from '../../src/work/slices';
 
 /** Photos with the same `bytes` are identical files. */
 export type Sketch = Partial<PhotoRef> & { scores?: ScoreFixture[string]; bytes?: string };
@@ -34,7 +35,7 @@ export function aWorld(sketches: Record<string, Sketch>) {
       ports,
       { limits },
     );
-  const picker = async () => createPicker(await survey((await ports.library.list()).photos, ports));
+  const picker = async () => atOnce(createPicker(await survey((await ports.library.list()).photos, ports)));
   return { ...ports, fixture, sweep, picker };
 }
 

@@ -2,7 +2,7 @@ import { survey, type SurveyOptions } from '@photo-cleaner/core/analysis/survey'
 import type { AssetId, PhotoRef, SkippedPhoto } from '@photo-cleaner/core/model/photo';
 import { newSelection, photosOf, reopenSelection } from '@photo-cleaner/core/selection/opening';
 import { createPicker, type Picker } from '@photo-cleaner/core/selection/picker';
-import { stopIfCancelled } from '@photo-cleaner/core/work/slices';
+import { inSlices } from '@photo-cleaner/core/work/slices';
 import { selectAccess } from '../../state/accessSlice';
 import { currentListing } from '../../state/library';
 import { selectSettings } from '../../state/settingsSlice';
@@ -42,8 +42,7 @@ export function openSelection(
     if (known && areSame(known.photos, photos)) return known;
 
     const surveyed = await survey(photos, platform, options);
-    stopIfCancelled(options.signal);
-    const picker = createPicker(surveyed);
+    const picker = await inSlices(createPicker(surveyed), options.signal);
     const cloudOnlyIds = picker.photos
       .filter(({ analysis }) => analysis.preview === 'tooSmall')
       .map(({ photo }) => photo.assetId);

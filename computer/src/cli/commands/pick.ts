@@ -5,6 +5,7 @@ import { NO_PHOTOS } from '@photo-cleaner/core/selection/opening';
 import { createPicker } from '@photo-cleaner/core/selection/picker';
 import { whyPicked } from '@photo-cleaner/core/selection/pickReasons';
 import { suggestName } from '@photo-cleaner/core/trips/names';
+import { atOnce } from '@photo-cleaner/core/work/slices';
 import type { Workspace } from '../../workspace';
 import { printReport, withSkipped, type OutputOptions } from '../report';
 import { surveyFolder } from '../surveyFolder';
@@ -22,7 +23,7 @@ export interface PickOptions extends OutputOptions {
 export async function pick(workspace: Workspace, options: PickOptions): Promise<void> {
   const { size, mix, diversity = null, from = null, to = null, save } = options;
   const surveyed = await surveyFolder(workspace, takenBetween(from, to));
-  const picker = createPicker(surveyed);
+  const picker = atOnce(createPicker(surveyed));
   const choice = { size, mix, diversity, pinnedIn: [], pinnedOut: [] };
   const picked = picker.pick(choice);
   const name = picked.length > 0 ? suggestName(surveyed.photos.map(({ photo }) => photo)) : '';

@@ -1,0 +1,53 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { aJudgedPhoto } from '../../test/fakes/photos';
+import type { JudgedPhoto } from '../src/model/analysis';
+import { noveltyAt, noveltyTable, WHOLLY_NEW } from '../src/selection/novelty';
+import { weightedOrder } from '../src/selection/weightedOrder';
+import { atOnce } from '../src/work/slices';
+
+const idsOf = (photos: Iterable<JudgedPhoto>) => [...photos].map(({ photo }) => photo.assetId);
+const bestFirst = (photos: JudgedPhoto[]) => photos.sort((a, b) => b.analysis.quality - a.analysis.quality);
+
+const squaresBetween = (a: JudgedPhoto, b: JudgedPhoto) =>
+  a.analysis.featurePrint.reduce((sum, value, i) => sum + (value - b.analysis.featurePrint[i]!) ** 2, 0);
+
+function byTheFormula(candidates: JudgedPhoto[], w: number) {
+  const [left, chosen] = [[...candidates], [] as JudgedPhoto[]];
+  while (left.length > 0) {
+    const scores = left.map((judged) => {
+      const nearest = Math.min(WHOLLY_NEW, ...chosen.map((other) => squaresBetween(judged, other)));
+      return judged.analysis.quality * (1 - w) + noveltyAt(nearest) * w;
+    });
+    chosen.push(...left.splice(scores.indexOf(Math.max(...scores)), 1));
+  }
+  return chosen;
+}
+
+const anyScores = fc.record({
+  scene: fc.constantFrom('beach', 'tram', 'castle', 'dinner'),
+  drift: fc.nat(20).map((steps) => steps / 20),
+  sharpness: fc.nat(10).map((steps) => steps / 10),
+});
+
+it('picks as the formula says, wherever the slider has been before', () => {
+  const slides = fc.array(fc.integer({ min: 1, max: 100 }), { minLength: 1, maxLength: 3 });
+  fc.assert(
+    fc.property(fc.array(anyScores, { maxLength: 16, size: 'max' }), slides, (scores, diversities) => {
+      const candidates = bestFirst(scores.map((fixed, i) => aJudgedPhoto(`${i}`, {}, fixed)));
+      const table = atOnce(noveltyTable(candidates));
+      for (const w of diversities.map((diversity) => diversity / 100)) {
+        expect(idsOf(weightedOrder(candidates, table, w))).toEqual(idsOf(byTheFormula(candidates, w)));
+      }
+    }),
+    { seed: 7, numRuns: 100 },
+  );
+});
+
+it('gives every photo of a long trip a place', () => {
+  const candidates = Array.from({ length: 1_600 }, (_, i) =>
+    aJudgedPhoto(`${i}`, {}, { scene: `${i % 50}`, drift: i / 1_600 }),
+  );
+  const order = weightedOrder(candidates, atOnce(noveltyTable(candidates)), 0.5);
+  expect(idsOf(order).sort()).toEqual(idsOf(candidates).sort());
+});
