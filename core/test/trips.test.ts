@@ -68,6 +68,33 @@ it('finds trips by time alone on a camera without GPS, but not in a photo a day'
   expect(tripsOf(daily(0, 100, null))).toEqual([]);
 });
 
+const busyDays = (from, to, location) =>
+  Array.from({ length: (to - from + 1) * 10 }, (_, i) => on(from + Math.floor(i / 10) + (i % 10) / 100, location));
+
+it('finds no trip in a short month at home, and only the trip in one that holds a trip', () => {
+  expect(tripsOf(daily(-1, 26, BERLIN))).toEqual([]);
+  expect(tripsOf([0, 5, 10, 15, 20, 25].flatMap((day) => [0, 1, 2].map(() => on(day, BERLIN))))).toEqual([]);
+  expect(tripsOf([...daily(0, 8, BERLIN), ...busyDays(10, 15, LISBON), ...daily(17, 25, BERLIN)])).toEqual([
+    ['Lisbon, May 2024', '2024-05-20', '2024-05-25', 60],
+  ]);
+  expect(tripsOf(busyDays(0, 25, LISBON))).toHaveLength(1);
+});
+
+it('takes five weeks away from home for a trip', () => {
+  expect(tripsOf([...daily(-100, -1, BERLIN), ...daily(0, 34, LISBON), ...daily(35, 100, BERLIN)])).toEqual([
+    ['Lisbon, May 2024', '2024-05-10', '2024-06-13', 35],
+  ]);
+});
+
+it('makes one trip of a week on a camera without GPS and a few photos on a phone', () => {
+  const home = [...daily(-60, -1, BERLIN), ...daily(7, 60, BERLIN)];
+  const [week, party] = [busyDays(0, 6, null), busyDays(30, 30, null)];
+  expect(tripsOf([...week, on(0.05, LISBON), on(5.05, LISBON)])).toEqual([
+    ['Lisbon, May 2024', '2024-05-10', '2024-05-16', 72],
+  ]);
+  expect(tripsOf([...home, ...week, ...party])).toEqual([['May 10–16, 2024', '2024-05-10', '2024-05-16', 70]]);
+});
+
 it('divides a trip into days and places', () => {
   const chapters = chaptersOf([on(0, null), on(0.1, LISBON), on(0.2, SINTRA), on(0.3, null), on(1, SINTRA)]);
   expect(chapters.map(({ day, place, assetIds }) => [day, place, assetIds.length])).toEqual([
