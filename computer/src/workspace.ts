@@ -10,6 +10,7 @@ import { withDroppedFiles, type LibraryWithDrops } from './server/droppedFiles';
 import { fileCache } from './storage/fileCache';
 import { fileStorage } from './storage/fileStorage';
 import { ifPresent } from './storage/ifPresent';
+import { libraryStorage, relativesOf } from './storage/libraryStorage';
 
 /** One folder of photos, with all that the program keeps about it. */
 export interface Workspace extends Ports {
@@ -46,9 +47,15 @@ export async function openWorkspace(
 ): Promise<Workspace> {
   const root = await existingFolder(path);
   const key = createHash('sha256').update(root).digest('hex').slice(0, 16);
-  const [data, cache] = [join(folders.data, 'libraries', key), join(folders.cache, key)];
-  const storage = fileStorage(data);
-  const folder = openFolderLibrary({ root, storage, cache: fileCache(join(cache, 'metadata'), warn) });
+  const allData = join(folders.data, 'libraries');
+  const [data, cache] = [join(allData, key), join(folders.cache, key)];
+  const storage = libraryStorage(data, root);
+  const folder = openFolderLibrary({
+    root,
+    storage,
+    relatives: () => relativesOf(root, allData),
+    cache: fileCache(join(cache, 'metadata'), warn),
+  });
   const dropRoot = join(data, '.dropped');
   const drops = openFolderLibrary({
     root: dropRoot,

@@ -3,7 +3,7 @@ import { decide, makeKeeper, markedIds } from '../src/cleanup/decisions';
 import { deleteConfirmed } from '../src/cleanup/deleteConfirmed';
 import { totalsOf } from '../src/cleanup/reviewSummary';
 import { settleInterrupted } from '../src/cleanup/settle';
-import { beginReview, reviewInProgress, sweepHistory } from '../src/cleanup/sweepRecords';
+import { beginReview, cancelSweep, reviewInProgress, sweepHistory } from '../src/cleanup/sweepRecords';
 import { moveTo } from '../src/cleanup/sweepStates';
 import { bytesText } from '../src/model/amounts';
 import { readSettings } from '../src/storage/userData';
@@ -45,6 +45,32 @@ it('keeps a photo that became a favorite during review, and asks again', async (
   expect(left()).toHaveLength(4);
   await confirm(outcome.sweep);
   expect(left()).toEqual(['tram1', 'tram3']);
+});
+
+it('keeps a photo that was kept in another cleanup during review', async () => {
+  const { world, confirm, left } = await underReview();
+  const other = await world.sweep();
+  await cancelSweep(decide(other.sweep, [itemsOf(other)[2]], 'keep'), world.storage);
+  await confirm((await confirm()).sweep);
+  expect(left()).toEqual(['tram1', 'tram3']);
+});
+
+it('tells of a part that stayed when its photo went', async () => {
+  const { world, confirm } = await underReview();
+  world.library.onDelete = (ids) => ({ removed: ids, answer: { kind: 'failed', cause: 'tram2.mov is locked.' } });
+  expect(await confirm()).toMatchObject({ kind: 'deleted', problems: ['tram2.mov is locked.'] });
+});
+
+it('deletes 20,000 photos at once, with progress and a true count', async () => {
+  const shaken = (_, i) => [`p${i}`, { createdAt: i * 1e6, byteSize: i + 1, scores: { sharpness: 0 } }];
+  const world = aWorld(Object.fromEntries(Array.from({ length: 20_000 }, shaken)));
+  const open = await world.sweep();
+  const steps = [];
+  const { sweep } = await deleteConfirmed({ ...open, sweep: moveTo(open.sweep, 'confirmed') }, world, (step) =>
+    steps.push(step),
+  );
+  expect([world.library.photos.size, sweep.deleted.length, sweep.bytesFreed]).toEqual([0, 20_000, 200_010_000]);
+  expect(steps.at(-1)).toEqual({ done: 20_000, total: 20_000 });
 });
 
 it('keeps a copy whose keeper was deleted elsewhere during review', async () => {

@@ -80,6 +80,21 @@ describe('re-saved copies', () => {
     expect(proposalsFor(aJudgedPhoto('small', { ...small, isFavorite: true }), [aJudgedPhoto('camera')])).toEqual([]);
   });
 
+  it("never cost the camera's file because a small one has gained a place", () => {
+    const placed = aJudgedPhoto('small', { ...small, metadataCount: 6 });
+    expect(proposalsFor(placed, [aJudgedPhoto('camera')])).toEqual([]);
+    expect(proposalsFor(placed, [aJudgedPhoto('enlarged', { hasCameraTime: false, metadataCount: 0 })])).toEqual([
+      ['enlarged', 'barerCopy', 'small'],
+    ]);
+  });
+
+  it("never cost the user's last own file for a link or someone's shared photo", () => {
+    const [link, ...own] = ['link', 'b', 'c'].map((id) =>
+      aJudgedPhoto(id, { canDelete: id !== 'link' }, { contentHash: 'aa' }),
+    );
+    expect(proposalsFor(link, own)).toEqual([['c', 'identical', 'b']]);
+  });
+
   it('are still told apart from each other when only exact copies are wanted', () => {
     const copies = ['b', 'c'].map((id) => aJudgedPhoto(id, small, { contentHash: 'aa' }));
     expect(proposalsFor(aJudgedPhoto('a'), copies, ['exact'])).toEqual([['c', 'identical', 'b']]);

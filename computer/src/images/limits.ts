@@ -5,16 +5,20 @@ import { UnreadableImage } from './unreadableImage';
 
 export const MAX_MEGAPIXELS = 300;
 
-/** A 16-bit TIFF of 200 megapixels is 1,200 MB and is streamed. The other two may have to be held whole. */
-export const MAX_MEGABYTES: Record<ImageFile['format'], number> = { standard: 2000, raw: 800, heic: 250 };
+/** A 16-bit TIFF of 200 megapixels is 1,200 MB and is streamed, as a PNG is. The others may have to be held whole. */
+export const MAX_MEGABYTES = { standard: 2000, raw: 800, jpeg: 400, heic: 250, avif: 250, webp: 100 } as const;
+
+export function checkByteSize(size: number, kind: keyof typeof MAX_MEGABYTES): void {
+  if (size === 0) throw new UnreadableImage('The file is empty.');
+  if (size > MAX_MEGABYTES[kind] * 1e6) {
+    throw new UnreadableImage(`The file is larger than the limit of ${MAX_MEGABYTES[kind]} MB.`);
+  }
+}
 
 /** Rejects an empty file and one past the limit, without reading either. */
 export async function checkedByteSize({ path, format }: ImageFile): Promise<number> {
   const { size } = await stat(path);
-  if (size === 0) throw new UnreadableImage('The file is empty.');
-  if (size > MAX_MEGABYTES[format] * 1e6) {
-    throw new UnreadableImage(`The file is larger than the limit of ${MAX_MEGABYTES[format]} MB.`);
-  }
+  checkByteSize(size, format);
   return size;
 }
 

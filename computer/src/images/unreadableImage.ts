@@ -8,12 +8,14 @@ export class UnreadableImage extends Error {
   }
 }
 
-/** Decoders report a failing disk and a damaged file alike. Reading the file through tells which it was. */
+const MOST_BYTES_REREAD = 64e6;
+
+/** Decoders report a failing disk and a damaged file alike. Reading the file tells which it was. */
 export async function decoding<Result>(path: string, decode: () => Promise<Result>): Promise<Result> {
   try {
     return await decode();
   } catch {
-    await finished(createReadStream(path).resume());
+    await finished(createReadStream(path, { end: MOST_BYTES_REREAD }).resume());
     throw new UnreadableImage();
   }
 }

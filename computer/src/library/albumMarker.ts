@@ -5,22 +5,25 @@ import { readSidecarText } from './metadata/sidecar';
 
 export const ALBUM_MARKER = '.photo-cleaner-album.json';
 
+/** The name of a file in the album, and the path of its original. */
+export type Copy = [name: string, original: string];
+
 /** Paths are relative to the album, so that they hold wherever the drive is mounted. */
-const Marker = z.object({ version: z.literal(1), originals: z.array(z.string()) });
+const Marker = z.object({ version: z.literal(1), copies: z.array(z.tuple([z.string(), z.string()])) });
 
 /** Writes into `place` the marker of the album that will be at `album`. All paths are absolute. */
-export async function writeAlbumMarker(place: string, album: string, originals: readonly string[]): Promise<void> {
+export async function writeAlbumMarker(place: string, album: string, copies: readonly Copy[]): Promise<void> {
   const marker: z.infer<typeof Marker> = {
     version: 1,
-    originals: originals.map((path) => relative(album, path).replaceAll(sep, '/')),
+    copies: copies.map(([name, original]) => [name, relative(album, original).replaceAll(sep, '/')]),
   };
   await writeFile(join(place, ALBUM_MARKER), JSON.stringify(marker), { flag: 'wx' });
 }
 
-export async function originalsOf(album: string): Promise<string[]> {
+export async function copiesIn(album: string): Promise<Copy[]> {
   try {
-    const { originals } = Marker.parse(JSON.parse(await readSidecarText(join(album, ALBUM_MARKER))));
-    return originals.map((path) => resolve(album, path));
+    const { copies } = Marker.parse(JSON.parse(await readSidecarText(join(album, ALBUM_MARKER))));
+    return copies.map(([name, original]) => [name, resolve(album, original)]);
   } catch {
     // A damaged marker still keeps its folder out of every cleanup.
     return [];

@@ -10,7 +10,7 @@ import type { Listing, OnProgress } from '@photo-cleaner/core/ports';
 import { addTo } from '@photo-cleaner/core/work/collections';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { originalsOf } from './albumMarker';
+import { copiesIn } from './albumMarker';
 import { familiesOf } from './families';
 import { folderOf, nameOf } from './fileNames';
 import { libraryPathOf, type Obstacle, readAllFolders, readFolders } from './folders';
@@ -100,15 +100,17 @@ function among({ items, overview }: Found, ids: ReadonlySet<AssetId>): Found {
 
 async function surroundingsOf({ root, marks }: Catalog, { zones, savedAlbums }: Overview): Promise<Surroundings> {
   const memberships = await marks.memberships();
+  const wanted = new Set(await marks.wantedElsewhere());
   for (const albumId of savedAlbums) {
-    const originals = await originalsOf(join(root, albumId));
-    memberships.push({ albumId, ids: originals.flatMap((path) => libraryPathOf(root, path) ?? []) });
+    const ids = (await copiesIn(join(root, albumId))).flatMap(([, original]) => libraryPathOf(root, original) ?? []);
+    memberships.push({ albumId, ids });
+    for (const id of ids) wanted.add(id);
   }
   const albumsOf = new Map<AssetId, AlbumId[]>();
   for (const { albumId, ids } of memberships.sort((a, b) => compareText(a.albumId, b.albumId))) {
     if (existsSync(join(root, albumId))) for (const id of ids) addTo(albumsOf, id, albumId);
   }
-  return { zones, albumsOf, favorites: await marks.favorites() };
+  return { zones, albumsOf, wanted, savedAlbums: new Set(savedAlbums), favorites: await marks.favorites() };
 }
 
 export async function photoRefsOf(catalog: Catalog, { items, overview }: Found): Promise<PhotoRef[]> {

@@ -26,12 +26,14 @@ const statQuickly = promisify(stat);
 
 export async function stateOf(path: string): Promise<FileState> {
   const { size, mtimeMs, ctimeMs, dev, ino, nlink } = await statQuickly(path);
+  // Windows's numbers lose digits in a double, and a copy would then pass for a link to its neighbor.
+  const number = Number.isSafeInteger(ino) ? ino : (await statQuickly(path, { bigint: true })).ino;
   return {
     size,
     modifiedAt: Math.round(mtimeMs),
     changedAt: ctimeMs,
-    // Some network drives number no files, and Windows's numbers lose digits in a double.
-    identity: ino === 0 ? await realpath(path) : `${dev}:${ino}:${size}:${Math.round(mtimeMs)}`,
+    // Some network drives number no files.
+    identity: ino === 0 ? await realpath(path) : `${dev}:${number}:${size}:${Math.round(mtimeMs)}`,
     hasHardLinks: nlink > 1,
   };
 }

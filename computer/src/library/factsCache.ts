@@ -8,7 +8,7 @@ import type { FileState } from './diskFile';
 import type { Facts } from './metadata/facts';
 
 /** Raise it when a reader or the fields change. */
-const REVISION = 1;
+const REVISION = 2;
 const FILES_AT_ONCE = 8;
 
 /** Stored by position, commonest first, which keeps a record under 100 bytes. */
@@ -17,6 +17,7 @@ const FIELDS = [
   'width',
   'height',
   'metadataCount',
+  'noteCount',
   'isFavorite',
   'wallTime',
   'utcOffset',

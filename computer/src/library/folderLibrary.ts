@@ -10,7 +10,7 @@ import { contentHash } from './contentHash';
 import { explained, isDiskError } from './diskErrors';
 import { libraryPathOf } from './folders';
 import { type Item, ownFiles } from './items';
-import { marksIn } from './marks';
+import { marksIn, type Relative } from './marks';
 import { moveToTrash } from './moveToTrash';
 import { addSavedAlbum } from './overview';
 import { presenceOf } from './presence';
@@ -31,6 +31,7 @@ export interface FolderLibraryOptions {
   /** Both are private to this folder. */
   cache: ByteCache;
   storage: Storage;
+  relatives?: () => Promise<Relative[]>;
 }
 
 interface SeenFiles {
@@ -41,9 +42,19 @@ interface SeenFiles {
 
 const HASHED_AT_ONCE = 4;
 
-export function openFolderLibrary({ root: givenRoot, cache, storage }: FolderLibraryOptions): FolderLibrary {
+export function openFolderLibrary({
+  root: givenRoot,
+  cache,
+  storage,
+  relatives = async () => [],
+}: FolderLibraryOptions): FolderLibrary {
   const root = resolve(givenRoot);
-  const catalog: Catalog = { root, cache, marks: marksIn(storage), presence: presenceOf(root, storage) };
+  const catalog: Catalog = {
+    root,
+    cache,
+    marks: marksIn(root, storage, relatives),
+    presence: presenceOf(root, storage),
+  };
   /** Answers the calls that come once for each photo, which would otherwise each list a folder. */
   const lastSeen = new Map<AssetId, SeenFiles>();
   const absolute = (path: string): string => join(root, path);

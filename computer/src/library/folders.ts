@@ -1,9 +1,9 @@
 import { compareText } from '@photo-cleaner/core/model/photo';
-import type { Dirent } from 'node:fs';
+import { type Dirent, existsSync, statSync } from 'node:fs';
 import { readdir, realpath, stat } from 'node:fs/promises';
 import { isAbsolute, join, relative, sep } from 'node:path';
 import pMap from 'p-map';
-import { ALBUM_MARKER } from './albumMarker';
+import { ALBUM_MARKER, copiesIn, type Copy } from './albumMarker';
 import { explained, isMissing } from './diskErrors';
 import type { NamedFile } from './diskFile';
 import { belongsToAnotherProgram, folderOf, isIgnoredFolder, kindOf, pathIn } from './fileNames';
@@ -19,7 +19,6 @@ export interface Folder {
   device: number | null;
   files: NamedFile[];
   subfolders: Set<string>;
-  /** What such a folder holds is left out. */
   isSavedAlbum: boolean;
   obstacles: Obstacle[];
 }
@@ -48,17 +47,38 @@ async function addLink(root: string, folder: Folder, { name }: Dirent): Promise<
   }
 }
 
+/** A saved album is shown through its originals, for as long as they are in the library and unchanged. */
+async function namesShownByOriginals(root: string, album: string): Promise<Set<string>> {
+  const copies = await copiesIn(join(root, album));
+  const sizeOf = (path: string): number | null => (existsSync(path) ? statSync(path).size : null);
+  const isShown = ([name, original]: Copy): boolean =>
+    libraryPathOf(root, original) !== null && sizeOf(original) === sizeOf(join(root, album, name));
+  return new Set(copies.filter(isShown).map(([name]) => name));
+}
+
+/** Node stands this character in for bytes that are no UTF-8, and then can't find the file by that name. */
+function hasGarbledName(path: string): boolean {
+  return path.includes('\uFFFD') && !existsSync(path);
+}
+
 async function readFolder(root: string, path: string): Promise<Folder> {
   if (path === '' && (await realpath(root)).split(sep).some(belongsToAnotherProgram)) {
     throw new Error('it belongs to another program, so export its photos to a plain folder first');
   }
   const entries = await readdir(join(root, path), { withFileTypes: true });
   const folder = { ...emptyFolder(path), device: (await stat(join(root, path))).dev };
-  if (path !== '' && entries.some(({ name }) => name === ALBUM_MARKER)) return { ...folder, isSavedAlbum: true };
+  folder.isSavedAlbum = path !== '' && entries.some(({ name }) => name === ALBUM_MARKER);
+  const leftOut = folder.isSavedAlbum ? await namesShownByOriginals(root, path) : undefined;
   for (const entry of entries.sort((a, b) => compareText(a.name, b.name))) {
     const { name } = entry;
     const kind = kindOf(name);
-    if (entry.isSymbolicLink()) await addLink(root, folder, entry);
+    if (leftOut?.has(name)) continue;
+    if ((kind || entry.isDirectory()) && hasGarbledName(`${root}/${pathIn(path, name)}`)) {
+      folder.obstacles.push({
+        path: pathIn(path, name),
+        cause: 'The name is not in UTF-8. Rename it to have it read.',
+      });
+    } else if (entry.isSymbolicLink()) await addLink(root, folder, entry);
     else if (entry.isFile() && kind) folder.files.push({ path: pathIn(path, name), name, kind, isSymlink: false });
     else if (entry.isDirectory() && !isIgnoredFolder(name)) folder.subfolders.add(pathIn(path, name));
   }

@@ -10,6 +10,8 @@ import { captureTimeOf, type ZoneSpan } from './timeline';
 export interface Surroundings {
   zones: readonly ZoneSpan[];
   favorites: ReadonlySet<AssetId>;
+  wanted: ReadonlySet<AssetId>;
+  savedAlbums: ReadonlySet<AlbumId>;
   /** Beyond the folders that a photo is in. */
   albumsOf: ReadonlyMap<AssetId, readonly AlbumId[]>;
 }
@@ -17,6 +19,7 @@ export interface Surroundings {
 const SCREENSHOT_NAME =
   /screen[ _-]?(shot|capture)|bildschirmfoto|capture d.[eé]|captura de (pantalla|tela|ecr)|schermata|schermafbeelding|снимок экрана|スクリーンショット|스크린샷|截屏|截图/i;
 const PANORAMA_ASPECT = 2.5;
+const WEIGHT_OF_A_NOTE = 1 / 1024;
 
 function subtypesOf({ main, shown, media, sidecars }: Item): MediaSubtype[] {
   if (main.kind === 'video') return ['video'];
@@ -28,13 +31,18 @@ function subtypesOf({ main, shown, media, sidecars }: Item): MediaSubtype[] {
     if (kind === 'video') subtypes.add('live');
     if (isAppleEdit(name) || isNamedAsEdit(name)) subtypes.add('edited');
   }
-  if (sidecars.some(({ file }) => file.kind === 'aae')) subtypes.add('edited');
+  if (sidecars.some(({ file }) => file.kind === 'aae' || file.facts.subtype === 'edited')) subtypes.add('edited');
   if (SCREENSHOT_NAME.test(main.name.normalize())) subtypes.add('screenshot');
   if (!subtypes.has('screenshot') && width >= height * PANORAMA_ASPECT) subtypes.add('panorama');
   return [...subtypes];
 }
 
-export function photoRefOf(item: Item, { zones, favorites, albumsOf }: Surroundings): PhotoRef {
+function metadataCountOf({ main, sidecars }: Item): number {
+  const notes = (main.facts.noteCount ?? 0) + sumOf(sidecars, ({ file }) => 1 + (file.facts.noteCount ?? 0));
+  return (main.facts.metadataCount ?? 0) + notes * WEIGHT_OF_A_NOTE;
+}
+
+export function photoRefOf(item: Item, { zones, favorites, wanted, savedAlbums, albumsOf }: Surroundings): PhotoRef {
   const { main, shown, media } = item;
   const albumIds = new Set<AlbumId>();
   let isFavorite = false;
@@ -64,7 +72,9 @@ export function photoRefOf(item: Item, { zones, favorites, albumsOf }: Surroundi
     width: shown.facts.width ?? 0,
     height: shown.facts.height ?? 0,
     albumIds: [...albumIds],
-    metadataCount: (main.facts.metadataCount ?? 0) + item.sidecars.length,
+    metadataCount: metadataCountOf(item),
     canDelete: !whyUndeletable(item),
+    isWanted: withLinks(item).some((place) => wanted.has(place.main.path)),
+    isSavedCopy: foldersAround(main.path).some((folder) => savedAlbums.has(folder)),
   };
 }

@@ -46,12 +46,12 @@ async function save(root: string, items: readonly Item[], { folder, exists }: De
   const draft = join(place, DRAFT_PREFIX + randomUUID());
   await mkdir(draft);
   try {
+    const copies = copyNamesOf(items);
     await writeAlbumMarker(
       draft,
       folder,
-      items.map(({ main }) => join(root, main.path)),
+      Array.from(copies, ([name, { path }]) => [name, join(root, path)]),
     );
-    const copies = copyNamesOf(items);
     for (const [name, { path, state }] of copies) {
       await copyFile(join(root, path), join(draft, name), constants.COPYFILE_EXCL | constants.COPYFILE_FICLONE);
       await utimes(join(draft, name), new Date(), new Date(state.modifiedAt));

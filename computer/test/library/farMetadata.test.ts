@@ -37,3 +37,11 @@ it('skips a file past the size limit', async () => {
   await truncate(await folder.file('a.dng', 'II*\0'), MAX_MEGABYTES.raw * 1e6 + 1);
   expect(await folder.causes()).toEqual({ 'a.dng': expect.stringContaining('larger than the limit') });
 });
+
+it.each(['jpeg', 'webp', 'avif'] as const)('refuses 1.9 GB of %s without decoding it', async (format) => {
+  const folder = await newFolder();
+  await truncate(await folder.photo('a.png', { format }), 1.9e9);
+  expect(await folder.causes()).toEqual({
+    'a.png': `The file is larger than the limit of ${MAX_MEGABYTES[format]} MB.`,
+  });
+});

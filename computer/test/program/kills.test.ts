@@ -3,7 +3,6 @@ import { sweepHistory } from '@photo-cleaner/core/cleanup/sweepRecords';
 import { changeSettings, readSettings } from '@photo-cleaner/core/storage/userData';
 import { once } from 'node:events';
 import { cpSync, watch } from 'node:fs';
-import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { beforeAll, expect, it } from 'vitest';
 import { aComputer } from '../../../test/support/program';
@@ -46,6 +45,7 @@ it.for(Array.from({ length: RUNS }, (_, seed) => [Object.keys(JOBS)[seed % 3], s
     const gone = Object.keys(before).filter((name) => after[name] !== before[name]);
     expect(gone.filter((name) => !name.includes('copy'))).toEqual([]);
     expect(Object.values(filesIn(trash)).sort()).toEqual(gone.map((name) => before[name]).sort());
+    expect(JSON.parse(next.stdout).skipped).toEqual([]);
     expect(JSON.parse(next.stdout).proposals).toHaveLength(DAYS - gone.length);
     expect([0, DAYS]).toContain(Object.keys(after).filter((name) => /^Best.day/.test(name)).length);
     expect(

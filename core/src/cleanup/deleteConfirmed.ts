@@ -22,9 +22,11 @@ const STILL_THERE = 'The photos are still in the library.';
 async function outcomeOf(asked: CleanupSweep, answer: DeleteAnswer, ports: DeletePorts): Promise<DeleteOutcome> {
   try {
     const { sweep, went, stayed, problems } = await settle(asked, ports);
-    if (stayed === 0) return { kind: 'deleted', sweep, problems };
+    // A photo can go while a part of it, such as its video, stays.
+    const refusal = answer.kind === 'failed' ? [answer.cause] : [];
+    if (stayed === 0) return { kind: 'deleted', sweep, problems: [...refusal, ...problems] };
     if (went === 0 && answer.kind === 'declined') return { kind: 'declined', sweep };
-    const cause = [answer.kind === 'failed' ? answer.cause : STILL_THERE, ...problems].join(' ');
+    const cause = [refusal[0] ?? STILL_THERE, ...problems].join(' ');
     return { kind: 'failed', sweep: moveTo(sweep, 'failed'), message: failureText(went, stayed), cause };
   } catch (error) {
     return { kind: 'failed', sweep: moveTo(asked, 'failed'), message: OUTCOME_UNKNOWN, cause: messageOf(error) };

@@ -1,16 +1,22 @@
-import type { AssetId } from '../model/photo';
+import type { AssetId, PhotoRef } from '../model/photo';
 import type { Storage } from '../ports';
 import { storedSelections, storedSweeps } from '../storage/userData';
 import { isFinished } from './sweepStates';
 
-export async function idsInSelections(storage: Storage): Promise<AssetId[]> {
+async function idsInSelections(storage: Storage): Promise<AssetId[]> {
   return (await storedSelections(storage).all()).flatMap(({ resultIds, pinnedIn }) => [...resultIds, ...pinnedIn]);
 }
 
-/** The photos that the user has shown that they want. */
-export async function wantedIds(storage: Storage): Promise<Set<AssetId>> {
-  const kept = (await storedSweeps(storage).all()).flatMap((sweep) => sweep.userKeptIds);
+/** The photos that the user has shown that they want, outside the sweep at hand. */
+export async function wantedIds(storage: Storage, sweepId?: string): Promise<Set<AssetId>> {
+  const kept = (await storedSweeps(storage).all()).flatMap(({ id, userKeptIds }) =>
+    id === sweepId ? [] : userKeptIds,
+  );
   return new Set([...kept, ...(await idsInSelections(storage))]);
+}
+
+export function isWanted(photo: PhotoRef, ids: ReadonlySet<AssetId>): boolean {
+  return photo.isWanted === true || ids.has(photo.assetId);
 }
 
 /** Lets photos kept in earlier sweeps be proposed again. */

@@ -10,7 +10,7 @@ const SPARE_CAUSES: Record<SpareCause, string> = {
   gone: 'deleted elsewhere',
   favorite: 'marked as favorite',
   changed: 'changed',
-  selected: 'added to a selection',
+  wanted: 'kept elsewhere or added to a selection',
   keeperLost: 'whose keeper changed or is gone',
 };
 

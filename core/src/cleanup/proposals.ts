@@ -1,10 +1,11 @@
 import { NEAR_DISTANCE } from '../likeness/distance';
 import type { JudgedPhoto } from '../model/analysis';
 import type { LookAlikeSet, Shot } from '../model/lookAlikes';
-import { hasSubtype, type AssetId, type PhotoRef } from '../model/photo';
+import { cameraDataOf, hasSubtype, type AssetId, type PhotoRef } from '../model/photo';
 import type { Proposal } from '../model/review';
 import type { Distance } from '../ports';
 import { flawOf, type Criteria } from './flaws';
+import { isWanted } from './keeps';
 import { hasExtraPart, hasMorePixels, whyLesserCopy, whyOutranked } from './reasons';
 
 export const KEEP_COUNT = { conservative: 3, balanced: 2, aggressive: 1 } as const;
@@ -16,7 +17,7 @@ export interface CleanupRules extends Criteria {
 }
 
 export function isProtected(photo: PhotoRef, wantedIds: ReadonlySet<AssetId>): boolean {
-  return photo.isFavorite || !photo.canDelete || hasSubtype(photo, 'edited') || wantedIds.has(photo.assetId);
+  return photo.isFavorite || !photo.canDelete || hasSubtype(photo, 'edited') || isWanted(photo, wantedIds);
 }
 
 function proposalForShot(set: LookAlikeSet, rank: number, rules: CleanupRules): Proposal | null {
@@ -35,13 +36,16 @@ function proposalForShot(set: LookAlikeSet, rank: number, rules: CleanupRules): 
   return { category: set.kind, reason: whyOutranked(original.analysis, best.analysis), keeperId };
 }
 
-/** A small copy leads its set when it is a favourite. The camera's own file must not go for it. */
+/** A small copy leads its set when it is a favourite or has gained a caption or a place. The camera's own file must not go for it. */
 function carriesMore(copy: PhotoRef, keeper: PhotoRef): boolean {
-  return hasExtraPart(copy, keeper) || (hasMorePixels(copy, keeper) && copy.metadataCount >= keeper.metadataCount);
+  const isStripped = !copy.hasCameraTime && cameraDataOf(copy) < cameraDataOf(keeper);
+  return hasExtraPart(copy, keeper) || (hasMorePixels(copy, keeper) && !isStripped);
 }
 
 function proposeCopies({ original, copies }: Shot, rules: CleanupRules, proposals: Map<JudgedPhoto, Proposal>): void {
-  const keptByHash = new Map([[original.analysis.contentHash, original.photo.assetId]]);
+  // A link, or a photo of someone's shared album, can vanish without the user. Their own file must not go for it.
+  const isOwn = original.photo.canDelete;
+  const keptByHash = new Map(isOwn ? [[original.analysis.contentHash, original.photo.assetId]] : []);
   for (const copy of copies) {
     const { photo, analysis } = copy;
     const twinId = analysis.contentHash === null ? undefined : keptByHash.get(analysis.contentHash);
@@ -51,9 +55,9 @@ function proposeCopies({ original, copies }: Shot, rules: CleanupRules, proposal
     const stays =
       isProtected(photo, rules.wantedIds) ||
       !rules.categories.includes(proposal.category) ||
-      (!twinId && carriesMore(photo, original.photo));
+      (!twinId && (!isOwn || carriesMore(photo, original.photo)));
     if (!stays) proposals.set(copy, proposal);
-    else if (!twinId) keptByHash.set(analysis.contentHash, photo.assetId);
+    else if (!twinId && photo.canDelete) keptByHash.set(analysis.contentHash, photo.assetId);
   }
 }
 

@@ -3,10 +3,10 @@ import type { ReviewItem } from '../model/review';
 import type { OpenSweep, Removal } from '../model/sweep';
 import type { Ports } from '../ports';
 import { markedIds } from './decisions';
-import { idsInSelections } from './keeps';
+import { isWanted, wantedIds } from './keeps';
 import { setsLeft } from './reviewSummary';
 
-export type SpareCause = 'gone' | 'favorite' | 'changed' | 'selected' | 'keeperLost';
+export type SpareCause = 'gone' | 'favorite' | 'changed' | 'wanted' | 'keeperLost';
 
 export interface Spared {
   assetId: AssetId;
@@ -39,14 +39,14 @@ export async function recheck(
   const marked = markedIds(sweep);
   const sparedIds = new Set(sweep.sparedIds);
   const sets = setsLeft(review, sweep.deleted).filter((set) => set.items.some((item) => marked.has(item.assetId)));
-  const selected = new Set(await idsInSelections(ports.storage));
+  const wanted = await wantedIds(ports.storage, sweep.id);
   const photos = await ports.library.read(sets.flatMap((set) => set.items.map((item) => item.assetId)));
   const current = new Map(photos.map((photo) => [photo.assetId, photo]));
 
   function causeToSpare(item: ReviewItem, photo: PhotoRef, keepers: ReviewItem[]): SpareCause | null {
     if (photo.isFavorite) return 'favorite';
     if (photo.modifiedAt !== item.modifiedAt || photo.byteSize !== item.byteSize || !photo.canDelete) return 'changed';
-    if (item.proposal && selected.has(item.assetId)) return 'selected';
+    if (item.proposal && isWanted(photo, wanted)) return 'wanted';
     return keepers.every((keeper) => stillStands(keeper, current.get(keeper.assetId))) ? null : 'keeperLost';
   }
 

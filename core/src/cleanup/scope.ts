@@ -10,5 +10,6 @@ export function inScope(
   const oldestAllowed = now - limits.cleanupDays * DAY;
   const sweptUntil = (scope === 'sinceLast' ? lastSweepAt : null) ?? -Infinity;
   const isFromDate = takenBetween(scope === 'fromDate' ? fromDate : null, null);
-  return (photo) => photo.createdAt >= oldestAllowed && photo.createdAt > sweptUntil && isFromDate(photo);
+  return (photo) =>
+    !photo.isSavedCopy && photo.createdAt >= oldestAllowed && photo.createdAt > sweptUntil && isFromDate(photo);
 }

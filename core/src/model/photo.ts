@@ -31,10 +31,14 @@ export interface PhotoRef {
   width: number;
   height: number;
   albumIds: readonly AlbumId[];
-  /** How many kinds of camera metadata the file carries, to tell an original from an export. */
+  /** How many kinds of camera metadata it carries. Captions, keywords and sidecars together add less than one. */
   metadataCount: number;
   /** False for photos that the system will not let go, such as those of a shared album. */
   canDelete: boolean;
+  /** The library knows that the user wants it, as when it is in an album that they saved. */
+  isWanted?: boolean;
+  /** A file in an album that was saved by copying. No cleanup looks at it. */
+  isSavedCopy?: boolean;
 }
 
 export interface Album {
@@ -51,6 +55,11 @@ export interface SkippedPhoto {
 
 export function hasSubtype(photo: PhotoRef, subtype: MediaSubtype): boolean {
   return photo.mediaSubtype.includes(subtype);
+}
+
+/** Without captions and the like, which an export may have gained. */
+export function cameraDataOf(photo: PhotoRef): number {
+  return Math.floor(photo.metadataCount);
 }
 
 /** Not `localeCompare`: results must not depend on the device's language. */

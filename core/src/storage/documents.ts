@@ -63,5 +63,5 @@ export async function reportUnreadable(storage: Storage): Promise<string | null>
     const text = await storage.read(key);
     if (text !== null) await move(storage, key, key.replace(UNREPORTED, REPORTED), text);
   }
-  return 'Some of your saved choices could not be read and were set aside. Your photos are untouched.';
+  return 'Some of your saved choices could not be read and were set aside. A cleanup may now propose photos that you had chosen to keep.';
 }

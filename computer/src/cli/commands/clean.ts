@@ -7,6 +7,7 @@ import { bytesText, countText } from '@photo-cleaner/core/model/amounts';
 import type { Category, Strictness } from '@photo-cleaner/core/model/options';
 import type { OpenSweep, SweepSetup } from '@photo-cleaner/core/model/sweep';
 import type { Day } from '@photo-cleaner/core/model/time';
+import { reportUnreadable } from '@photo-cleaner/core/storage/documents';
 import { NO_LIMITS } from '@photo-cleaner/core/tier/limits';
 import type { Workspace } from '../../workspace';
 import { askYes } from '../ask';
@@ -72,6 +73,9 @@ export async function clean(workspace: Workspace, options: CleanOptions): Promis
   }
 
   if (!options.json) print(report.summary());
+  else if (!options.yes) report.summary().forEach(tell);
+  const unreadable = await reportUnreadable(workspace.storage);
+  if (unreadable) throw new Error(`${unreadable} Nothing was deleted: check the list, then run this again.`);
   const outcome = await confirmAndDelete(open, workspace, options.yes ?? false);
   const { deleted, bytesFreed } = outcome.sweep;
   printReport(

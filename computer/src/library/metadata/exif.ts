@@ -17,16 +17,19 @@ const CAMERA_TAGS = [
   'FocalLength',
   'GPSLatitude',
   'MakerNote',
-  'ImageDescription',
-  'Artist',
-  'Copyright',
 ];
+const NOTE_TAGS = ['ImageDescription', 'Artist', 'Copyright', 'UserComment', 'XPTitle', 'XPComment', 'XPKeywords'];
+const IPTC_NOTE_TAGS = ['Object Name', 'Headline', 'Caption/Abstract', 'Keywords', 'By-line', 'Copyright Notice'];
 
 /** Apple's values of the CustomRendered tag. */
 const RENDERINGS: Record<number, MediaSubtype> = { 2: 'hdr', 3: 'hdr', 6: 'panorama', 7: 'portrait', 8: 'portrait' };
 
 /** A file may give any tag any type, whatever the standard says. */
 export type LooseTags = Record<string, { value?: unknown; computed?: unknown } | undefined>;
+
+function countIn(tags: object, names: readonly string[]): number {
+  return names.filter((name) => name in tags).length;
+}
 
 function textOf(tags: LooseTags, name: string): string {
   const value = tags[name]?.value;
@@ -55,7 +58,7 @@ function gpsInstantOf(tags: LooseTags): number | undefined {
 }
 
 /** The EXIF data's facts, with those of the file's XMP where EXIF is silent. */
-export function exifFacts({ exif, gps }: ExpandedTags, xmp: Facts): Facts {
+export function exifFacts({ exif, gps, iptc = {} }: ExpandedTags, xmp: Facts): Facts {
   const tags = (exif ?? {}) as LooseTags;
   const isScreenshot = bytesOf(tags, 'UserComment').includes('Screenshot');
   return {
@@ -63,7 +66,8 @@ export function exifFacts({ exif, gps }: ExpandedTags, xmp: Facts): Facts {
     ...(timeOf(tags, 'Original') ?? timeOf(tags, 'Digitized')),
     ...placeAt(gps?.Latitude, gps?.Longitude),
     ...parseAppleMakerNote(bytesOf(tags, 'MakerNote')),
-    metadataCount: CAMERA_TAGS.filter((name) => name in tags).length,
+    metadataCount: countIn(tags, CAMERA_TAGS),
+    noteCount: countIn(tags, NOTE_TAGS) + countIn(iptc, IPTC_NOTE_TAGS) + (xmp.noteCount ?? 0),
     isFavorite: xmp.isFavorite || isFavoriteRating(Number(tags.Rating?.value)),
     subtype: isScreenshot ? 'screenshot' : (xmp.subtype ?? RENDERINGS[Number(tags.CustomRendered?.value)]),
   };

@@ -8,6 +8,8 @@ export interface Facts {
   width?: number;
   height?: number;
   metadataCount?: number;
+  /** The kinds of things that a person added, such as a caption or keywords. */
+  noteCount?: number;
   /** What the camera's clock showed, in milliseconds as if that were UTC. */
   wallTime?: number;
   utcOffset?: number;

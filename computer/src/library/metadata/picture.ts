@@ -1,6 +1,6 @@
 import ExifReader, { type ExpandedTags } from 'exifreader';
 import type { ImageFile } from '../../images/imageFile';
-import { checkedByteSize } from '../../images/limits';
+import { checkByteSize } from '../../images/limits';
 import { exifFacts, type LooseTags } from './exif';
 import type { Facts } from './facts';
 import { compressedXmpOf } from './pngXmp';
@@ -12,6 +12,7 @@ const SHORT_HEAD_BYTES = 64 * 1024;
 const LONG_HEAD_BYTES = 1024 * 1024;
 const MOST_BYTES_READ = 24 * 1024 * 1024;
 const END_BYTES = 4 * 1024 * 1024;
+const HELD_WHOLE = ['jpeg', 'webp', 'avif'] as const;
 
 interface Header {
   bytes: Buffer;
@@ -23,7 +24,6 @@ function headerIn(bytes: Buffer): Header {
   const excludeTags = {
     xmp: true,
     icc: true,
-    iptc: true,
     mpf: true,
     photoshop: true,
     makerNotes: true,
@@ -102,7 +102,7 @@ async function xmpOf(header: Header): Promise<string> {
 export async function readPictureFacts(path: string, size: number, isNamedRaw: boolean): Promise<Facts> {
   const start = headerIn(await readRange(path, 0, Math.min(size, SHORT_HEAD_BYTES)));
   const format = formatOf(start, isNamedRaw);
-  await checkedByteSize({ path, format: format ?? 'standard' });
+  checkByteSize(size, HELD_WHOLE.find((type) => type === typeOf(start)) ?? format ?? 'standard');
   if (!format) return { problem: 'The file is not a picture in a supported format.' };
   const header = await (format === 'raw' ? rawHeader(path) : completed(start, path, size));
   return { format, ...displayedSize(header), ...exifFacts(header.tags, parseXmp(await xmpOf(header))) };

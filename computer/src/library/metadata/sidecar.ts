@@ -2,7 +2,7 @@ import { placeAt } from '@photo-cleaner/core/model/place';
 import { readFile, stat } from 'node:fs/promises';
 import * as z from 'zod';
 import type { Facts } from './facts';
-import { parseXmp } from './xmp';
+import { holdsEdits, parseXmp } from './xmp';
 
 export const MAX_SIDECAR_BYTES = 16_000_000;
 
@@ -27,7 +27,7 @@ export async function readSidecarText(path: string): Promise<string> {
 export function parseXmpSidecar(text: string): Facts {
   // The part that a cut-off file has lost may have held the rating.
   return /<\/(\w+:)?RDF\s*>|<(\w+:)?RDF[^<>]*\/>/.test(text) && !text.includes('\0')
-    ? parseXmp(text)
+    ? { ...parseXmp(text), subtype: holdsEdits(text) ? 'edited' : undefined }
     : { problem: 'It is cut short or is not XMP.' };
 }
 

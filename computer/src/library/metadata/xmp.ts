@@ -10,6 +10,11 @@ const RATING = property('Rating');
 const HOLDS_VIDEO = property('(?:MotionPhoto|MicroVideo)');
 const TAKEN = property('DateTimeOriginal');
 const CREATED = property('DateCreated');
+const NOTE = /(?<=:)(title|description|subject|creator|rights|Rating|Label|Regions|PersonInImage)(?=[\s=>])/g;
+const LIGHTROOM_CROP = property('HasCrop');
+const LIGHTROOM_SLIDER = property('(?:(?:Exposure|Contrast|Highlights|Shadows|Whites|Blacks|Clarity)2012|Vibrance)');
+const DARKTABLE_HISTORY = property('history_current_hash');
+const DARKTABLE_DEFAULT_HISTORY = property('history_(?:basic|auto)_hash');
 
 function valuesOf(pattern: RegExp, xmp: string): string[] {
   return Array.from(xmp.matchAll(pattern), (match) => match[1]!.trim());
@@ -28,7 +33,17 @@ export function parseXmp(xmp: string): Facts {
     wallTime: parseWallTime(taken),
     utcOffset: parseOffset(taken),
     subtype: subtypeOf(xmp),
+    noteCount: new Set(xmp.match(NOTE)).size,
   };
+}
+
+/** These editors write their settings for every photo that they import, so only a change from the defaults counts. */
+export function holdsEdits(xmp: string): boolean {
+  return (
+    valuesOf(LIGHTROOM_CROP, xmp).includes('True') ||
+    valuesOf(LIGHTROOM_SLIDER, xmp).some(Number) ||
+    valuesOf(DARKTABLE_HISTORY, xmp).some((hash) => !valuesOf(DARKTABLE_DEFAULT_HISTORY, xmp).includes(hash))
+  );
 }
 
 export const LONGEST_PACKET = 4_000_000;
