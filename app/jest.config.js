@@ -16,7 +16,6 @@ const UNCOMPILED = [
   'p-map',
   'p-timeout',
   'pretty-bytes',
-  'tinyqueue',
 ];
 
 module.exports = {
