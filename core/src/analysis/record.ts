@@ -27,6 +27,7 @@ const AT = {
 } as const;
 const LAYOUT = 1;
 const FACE_BYTES = 10;
+const NO_FACES: readonly Face[] = [];
 const STEPS = 10_000;
 const UNKNOWN = -32_768;
 
@@ -121,14 +122,15 @@ export function encodeRecord(photo: PhotoRef, finding: Finding, revision: number
   return bytes;
 }
 
-function facesFrom(view: DataView, start: number): Face[] {
-  const faces: Face[] = [];
-  for (let at = start; at + FACE_BYTES <= view.byteLength; at += FACE_BYTES) {
-    const [x, y] = [fractionAt(view, at), fractionAt(view, at + 2)];
-    const box = { x, y, width: fractionAt(view, at + 4), height: fractionAt(view, at + 6) };
-    faces.push({ box, eyesOpen: eyesAt(view, at + 8) });
-  }
-  return faces;
+function faceAt(view: DataView, at: number): Face {
+  const [x, y] = [fractionAt(view, at), fractionAt(view, at + 2)];
+  const box = { x, y, width: fractionAt(view, at + 4), height: fractionAt(view, at + 6) };
+  return { box, eyesOpen: eyesAt(view, at + 8) };
+}
+
+function facesFrom(view: DataView, start: number): readonly Face[] {
+  const length = Math.floor((view.byteLength - start) / FACE_BYTES);
+  return length === 0 ? NO_FACES : Array.from({ length }, (_, i) => faceAt(view, start + i * FACE_BYTES));
 }
 
 /** Null where the record is stale: the photo or the analyser has changed since. */

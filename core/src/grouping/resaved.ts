@@ -1,4 +1,4 @@
-import { resavingError } from '../likeness/resavingError';
+import { haveSameQuarters, resavingError } from '../likeness/resavingError';
 import { isSignature } from '../likeness/signature';
 import type { JudgedPhoto, PhotoAnalysis } from '../model/analysis';
 import { hasSubtype, type PhotoRef } from '../model/photo';
@@ -71,9 +71,18 @@ export function areSeparateCaptures(a: PhotoRef, b: PhotoRef): boolean {
   return (a.burstId !== null && b.burstId !== null) || haveDifferentCaptureTimes(a, b);
 }
 
+/** The cheap part of `copyError`. */
+export function mayBeCopies(a: JudgedPhoto, b: JudgedPhoto): boolean {
+  return (
+    haveSameShape(a.photo, b.photo) &&
+    !areSeparateCaptures(a.photo, b.photo) &&
+    haveSameQuarters(a.analysis.signature, b.analysis.signature)
+  );
+}
+
 /** How far apart two files are that could be one picture, resized, recompressed or converted. Otherwise infinity. */
 export function copyError(a: JudgedPhoto, b: JudgedPhoto): number {
-  if (areSeparateCaptures(a.photo, b.photo) || !haveSameShape(a.photo, b.photo)) return Infinity;
+  if (!mayBeCopies(a, b)) return Infinity;
   if (!canBeToldBySignature(a) || !canBeToldBySignature(b) || mayBeScans(a, b)) return Infinity;
   if (scoreDifferently(a, b) || mayBeTwoFrames(a, b)) return Infinity;
   const isSameSize = a.photo.width === b.photo.width && a.analysis.preview === 'full' && b.analysis.preview === 'full';

@@ -1,8 +1,8 @@
-import { haveSameQuarters, QUARTER_TOLERANCE } from '../likeness/resavingError';
+import { QUARTER_TOLERANCE } from '../likeness/resavingError';
 import { QUARTERS } from '../likeness/signature';
 import type { JudgedPhoto } from '../model/analysis';
 import { secondInQuarterHour } from './captureTime';
-import { canBeToldBySignature } from './resaved';
+import { canBeToldBySignature, mayBeCopies } from './resaved';
 
 const CELL_BITS = 2;
 const KEY_BITS = 8 - CELL_BITS;
@@ -56,7 +56,7 @@ export class SignatureIndex {
       for (let i = 0; shelf && i < cells.length; i++) {
         const others = shelf.get(cells[i]!);
         for (let j = 0; others && j < others.length; j++) {
-          if (haveSameQuarters(others[j]!.analysis.signature, analysis.signature)) found.push(others[j]!);
+          if (mayBeCopies(others[j]!, judged)) found.push(others[j]!);
         }
       }
     };

@@ -19,7 +19,7 @@ interface Shift {
 }
 
 /** Only cells that stand out in both pictures are compared. */
-interface Tally {
+interface Match extends Shift {
   compared: number;
   opposed: number;
 }
@@ -32,6 +32,10 @@ const QUARTERS: readonly Region[] = [0, SIDE / 2].flatMap((top) =>
 const UNMOVED: Shift = { right: 0, down: 0 };
 /** Keeps a handful of agreeing cells in a plain frame from counting as a match. */
 const DOUBT_IN_CELLS = 20;
+/** How far chance alone moves the agreement of this many cells. */
+const SPREADS = Array.from({ length: 4 * PATTERN_ROW_BYTES * SIDE + 1 }, (_, cells) =>
+  Math.sqrt(cells + DOUBT_IN_CELLS),
+);
 
 const BIT_COUNTS = new Uint8Array(1 << SIDE);
 for (let bits = 1; bits < BIT_COUNTS.length; bits++) BIT_COUNTS[bits] = BIT_COUNTS[bits >> 1]! + (bits & 1);
@@ -50,63 +54,61 @@ function loadPair(a: Uint8Array, b: Uint8Array): void {
   PAIR_BYTES.set(isInOrder ? b : a, SIGNATURE_LENGTH);
 }
 
-function tallyAt({ top, bottom, columns, stride }: Region, right: number, down: number): Shift & Tally {
+function beyondChance(compared: number, opposed: number): number {
+  return (compared - 2 * opposed) / SPREADS[compared]!;
+}
+
+/** Most of the time to group a library is spent here, so it makes no object and no call for each word. */
+function bestAround(centre: Shift, { top, bottom, columns, stride }: Region, reach: number, step: number): Match {
   const { start, row, second } = WORDS;
   const words = PAIR;
   const bitCounts = BIT_COUNTS;
-  const offset = second + down * row;
-  const raise = right < 0 ? -right : 0;
-  const lower = right < 0 ? 0 : right;
-  const overlap = columns & (0xffff >> lower);
-  let compared = 0;
-  let opposed = 0;
-  const end = start + Math.min(bottom, SIDE - down) * row;
-  for (let i = start + Math.max(top, 0 - down) * row; i < end; i += stride) {
-    const a = words[i]!;
-    const b = (words[i + offset]! << raise) >> lower;
-    const inBoth = a & b & overlap;
-    compared += bitCounts[inBoth]!;
-    opposed += bitCounts[((a ^ b) >> SIDE) & inBoth]!;
-  }
-  return { right, down, compared, opposed };
-}
-
-function beyondChance({ compared, opposed }: Tally): number {
-  return (compared - 2 * opposed) / Math.sqrt(compared + DOUBT_IN_CELLS);
-}
-
-function bestAround(centre: Shift, region: Region, reach: number, step: number): Shift & Tally {
-  let best: (Shift & Tally) | undefined;
+  const best: Match = { right: 0, down: 0, compared: 0, opposed: 0 };
   let most = -Infinity;
   for (let down = centre.down - reach; down <= centre.down + reach; down += step) {
+    const offset = second + down * row;
+    const first = start + Math.max(top, 0 - down) * row;
+    const end = start + Math.min(bottom, SIDE - down) * row;
     for (let right = centre.right - reach; right <= centre.right + reach; right += step) {
-      const tally = tallyAt(region, right, down);
-      const alignment = beyondChance(tally);
-      if (alignment > most) {
-        best = tally;
-        most = alignment;
+      const raise = right < 0 ? -right : 0;
+      const lower = right < 0 ? 0 : right;
+      const overlap = columns & (0xffff >> lower);
+      let compared = 0;
+      let opposed = 0;
+      for (let i = first; i < end; i += stride) {
+        const a = words[i]!;
+        const b = (words[i + offset]! << raise) >> lower;
+        const inBoth = a & b & overlap;
+        compared += bitCounts[inBoth]!;
+        opposed += bitCounts[((a ^ b) >> 16) & inBoth]!;
       }
+      const alignment = beyondChance(compared, opposed);
+      if (alignment <= most) continue;
+      most = alignment;
+      best.right = right;
+      best.down = down;
+      best.compared = compared;
+      best.opposed = opposed;
     }
   }
-  return best!;
+  return best;
 }
 
+const matchAt = (shift: Shift): Match => bestAround(shift, FRAME, 0, 1);
+
 /** Each quarter may shift one cell more, which allows for some zoom, tilt and parallax. */
-function tallyByQuarters(shift: Shift): Tally {
+function alignmentByQuarters(shift: Shift): number {
   const parts = QUARTERS.map((quarter) => bestAround(shift, quarter, 1, 1));
-  return { compared: sumOf(parts, (part) => part.compared), opposed: sumOf(parts, (part) => part.opposed) };
+  return beyondChance(
+    sumOf(parts, (part) => part.compared),
+    sumOf(parts, (part) => part.opposed),
+  );
 }
 
 /** Ever dearer searches. `mayGain` is the most that the searches after one are likely to add to it. */
-const SEARCHES: readonly { run: () => Shift & Tally; mayGain: number }[] = [
-  { run: () => tallyAt(FRAME, 0, 0), mayGain: 12 },
-  {
-    run() {
-      const { right, down } = bestAround(UNMOVED, SAMPLE, 2, 2);
-      return tallyAt(FRAME, right, down);
-    },
-    mayGain: 7.5,
-  },
+const SEARCHES: readonly { run: () => Match; mayGain: number }[] = [
+  { run: () => matchAt(UNMOVED), mayGain: 12 },
+  { run: () => matchAt(bestAround(UNMOVED, SAMPLE, 2, 2)), mayGain: 7.5 },
   { run: () => bestAround(UNMOVED, FRAME, SIDE / 4, 2), mayGain: 5.5 },
 ];
 
@@ -118,10 +120,10 @@ export function linesUp(a: Uint8Array, b: Uint8Array, needed: number): boolean {
   let most = -Infinity;
   for (const { run, mayGain } of SEARCHES) {
     const found = run();
-    most = Math.max(most, beyondChance(found));
+    most = Math.max(most, beyondChance(found.compared, found.opposed));
     if (most > needed) return true;
     if (most + mayGain < needed) return false;
     shift = found;
   }
-  return beyondChance(tallyByQuarters(bestAround(shift, FRAME, 1, 1))) > needed;
+  return alignmentByQuarters(bestAround(shift, FRAME, 1, 1)) > needed;
 }

@@ -2,7 +2,7 @@ import { gapAt, LEADING_LENGTH, squaresAt, sumOfSquares } from '../likeness/dist
 import type { JudgedPhoto } from '../model/analysis';
 import { each, type Work } from '../work/slices';
 
-/** Photos this far apart have nothing in common, and one that is farther still is no more novel. */
+/** Half of all pairs of unrelated photos are this far apart. Rewarding more would favour oddities over quality. */
 const WHOLLY_NEW_AT = 0.8;
 /** The distinct shots of a long trip. Of a larger source, the best are tabled. */
 const MOST_TABLED = 1_500;

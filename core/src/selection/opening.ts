@@ -1,7 +1,7 @@
 import { newId } from '../model/ids';
 import type { Mix } from '../model/options';
 import type { AssetId, PhotoRef } from '../model/photo';
-import type { Selection, Source } from '../model/selection';
+import type { Choice, Selection, Source } from '../model/selection';
 import { takenBetween } from '../model/time';
 import type { PhotoLibrary } from '../ports';
 import { suggestName } from '../trips/names';
@@ -20,11 +20,15 @@ export async function photosOf(
   return 'assetIds' in source ? library.read(source.assetIds) : (await listed()).filter(isIn(source));
 }
 
+export function firstChoice(picker: Picker, mix: Mix): Choice {
+  const size = Math.max(1, Math.min(SIZE_STOPS.story, picker.distinctCount));
+  return { size, mix, diversity: null, pinnedIn: [], pinnedOut: [] };
+}
+
 /** The picker must hold a photo. */
 export function newSelection(source: Source, picker: Picker, mix: Mix): Selection {
   const now = Date.now();
-  const size = Math.max(1, Math.min(SIZE_STOPS.story, picker.distinctCount));
-  const choice = { size, mix, diversity: null, pinnedIn: [], pinnedOut: [] };
+  const choice = firstChoice(picker, mix);
   const name = suggestName(picker.photos.map(({ photo }) => photo));
   const resultIds = picker.pick(choice);
   return { id: newId(now), name, source, ...choice, resultIds, savedAlbumId: null, createdAt: now, updatedAt: now };

@@ -30,6 +30,8 @@ export interface Picker {
   find(id: AssetId): Candidate | undefined;
   /** In capture order. More than `size` only where the pinned-in photos outnumber it. */
   pick(choice: Choice): AssetId[];
+  /** Optional work after which `pick` is quick for this choice. */
+  prepare(choice: Choice): Work<void>;
   /** Optional work for idle time, after which the slider is quick at any size. */
   warmUp(): Work<void>;
 }
@@ -74,6 +76,11 @@ export function* createPicker({ photos, sets }: Pick<Survey, 'photos' | 'sets'>)
     for (const tier of [runnersUp, lastResorts, copies]) yield* tier;
   }
 
+  function orderFor(choice: Choice): Iterable<JudgedPhoto> {
+    const diversity = diversityOf(choice);
+    return cached(orders, diversity, () => replayable(wholeOrder(diversity)));
+  }
+
   const present = (ids: readonly AssetId[]): Set<JudgedPhoto> =>
     new Set(ids.flatMap((id) => candidates.get(id)?.judged ?? []));
 
@@ -82,12 +89,14 @@ export function* createPicker({ photos, sets }: Pick<Survey, 'photos' | 'sets'>)
     distinctCount: leads.length,
     find: (id) => candidates.get(id),
     pick(choice) {
-      const diversity = diversityOf(choice);
-      const order = cached(orders, diversity, () => replayable(wholeOrder(diversity)));
       const pins = { pinnedIn: present(choice.pinnedIn), pinnedOut: present(choice.pinnedOut) };
-      const chosen = applyPins(order, choice.size, pins, (judged) => leadOf(setOf.get(judged)!));
+      const chosen = applyPins(orderFor(choice), choice.size, pins, (judged) => leadOf(setOf.get(judged)!));
       const indexes = Uint32Array.from(chosen, ({ photo }) => candidates.get(photo.assetId)!.index).sort();
       return Array.from(indexes, (index) => photos[index]!.photo.assetId);
+    },
+    *prepare(choice) {
+      const order = orderFor(choice)[Symbol.iterator]();
+      for (let count = 0; count < choice.size && !order.next().done; count++) yield;
     },
     warmUp: novelty.fill,
   };

@@ -1,6 +1,6 @@
 import { survey, type SurveyOptions } from '@photo-cleaner/core/analysis/survey';
 import type { AssetId, PhotoRef, SkippedPhoto } from '@photo-cleaner/core/model/photo';
-import { newSelection, photosOf, reopenSelection } from '@photo-cleaner/core/selection/opening';
+import { firstChoice, newSelection, photosOf, reopenSelection } from '@photo-cleaner/core/selection/opening';
 import { createPicker, type Picker } from '@photo-cleaner/core/selection/picker';
 import { inSlices } from '@photo-cleaner/core/work/slices';
 import { selectAccess } from '../../state/accessSlice';
@@ -43,6 +43,8 @@ export function openSelection(
 
     const surveyed = await survey(photos, platform, options);
     const picker = await inSlices(createPicker(surveyed), options.signal);
+    const { defaultMix } = selectSettings(getState());
+    await inSlices(picker.prepare(selectSelection(getState(), id) ?? firstChoice(picker, defaultMix)), options.signal);
     const cloudOnlyIds = picker.photos
       .filter(({ analysis }) => analysis.preview === 'tooSmall')
       .map(({ photo }) => photo.assetId);
@@ -60,7 +62,7 @@ export function openSelection(
       return { ...opened, ...losses };
     }
     if (picker.photos.length > 0) {
-      dispatch(putSelection({ ...newSelection(source, picker, selectSettings(getState()).defaultMix), id }));
+      dispatch(putSelection({ ...newSelection(source, picker, defaultMix), id }));
     }
     return opened;
   };
