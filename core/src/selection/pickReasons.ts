@@ -47,7 +47,7 @@ export function whyPicked({ judged, set }: Candidate, choice: Choice): string {
   const rival = set.shots.find(({ original }) => original !== judged)?.original;
   if (rival) {
     const merit = clearestLead(judged.analysis, rival.analysis);
-    return `Best of ${set.shots.length}: ${merit ? WON_ON[merit] : 'a close call'}`;
+    return `Best of ${set.shots.length}: ${merit ? WON_ON[merit] : 'close call'}`;
   }
   const diversity = diversityOf(choice);
   if (diversity === null) return 'Among the best of its moment';

@@ -2,6 +2,7 @@ import { burst, copied, favorite, outing, resaved, type SampleAlbum, taken } fro
 import { beachFromAbove, harbour, lighthouse, regatta } from '../scenes/coasts';
 import { balloons, flowerFields, meadow, mountainLake, snowCabin } from '../scenes/country';
 import { insideOfAPocket } from '../scenes/mishaps';
+import { friendsAt } from '../scenes/people';
 import { citrus, teatime, windowsill } from '../scenes/stillLifes';
 import { skyline } from '../scenes/towns';
 
@@ -66,6 +67,7 @@ export function everyday(now: number): SampleAlbum {
         ['golden', 'ember', 'night'],
         [resaved(windowsill), taken(mountainLake, 'sharp', 'soft', 'soft'), snowCabin],
       ),
+      outing(daysAgo(3, '11:20'), NORTH_SHORE, ['noon'], [taken(friendsAt(mountainLake), 'sharp', 'sharp', 'soft')]),
     ],
   };
 }
