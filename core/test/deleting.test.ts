@@ -25,6 +25,15 @@ it('deletes what was confirmed, and records the sweep at the time of its listing
   expect(await reviewInProgress(world.storage)).toBeNull();
 });
 
+it('does not take the last of a blurry set in the next sweep', async () => {
+  const { world, confirm, left } = await underReview({
+    a: { scores: { sharpness: 0.08 } },
+    b: { scores: { scene: 'a', sharpness: 0.05 } },
+  });
+  await confirm();
+  expect([left(), (await world.sweep()).sweep.proposedIds]).toEqual([['a'], []]);
+});
+
 it('deletes nothing that is still under review', async () => {
   const { world, open, left } = await underReview();
   await expect(deleteConfirmed(open, world)).rejects.toThrow('confirmed');

@@ -71,7 +71,13 @@ describe('look-alikes', () => {
 describe('re-saved copies', () => {
   const small = { width: 1280, height: 960, metadataCount: 0 };
   function proposalsFor(original, copies, categories = CATEGORIES) {
-    const rules = { strictness: 'aggressive', categories, wantedIds: new Set(), distance: () => 0 };
+    const rules = {
+      strictness: 'aggressive',
+      categories,
+      wantedIds: new Set(),
+      formerKeeperIds: new Set(),
+      distance: () => 0,
+    };
     const proposals = proposalsIn({ kind: 'single', shots: [{ original, copies }] }, rules);
     return [...proposals].map(([{ photo }, { reason, keeperId }]) => [photo.assetId, reason, keeperId]);
   }

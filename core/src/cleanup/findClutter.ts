@@ -7,7 +7,7 @@ import { readSettings } from '../storage/userData';
 import type { Limits } from '../tier/limits';
 import { each, inSlices } from '../work/slices';
 import { buildReview } from './buildReview';
-import { wantedIds } from './keeps';
+import { formerKeeperIds, wantedIds } from './keeps';
 import { doesRankMatter } from './rankMatters';
 import { inScope } from './scope';
 import { draftSweep, moveTo } from './sweepStates';
@@ -32,7 +32,12 @@ export async function findClutter(setup: SweepSetup, ports: Ports, options: Swee
   );
 
   const surveyed = await survey(photos, ports, options, (set) => doesRankMatter(set, setup));
-  const rules = { ...setup, wantedIds: await wantedIds(ports.storage), distance: ports.analyzer.distance };
+  const rules = {
+    ...setup,
+    wantedIds: await wantedIds(ports.storage),
+    formerKeeperIds: await formerKeeperIds(ports.storage),
+    distance: ports.analyzer.distance,
+  };
   const found = { ...surveyed, skipped: [...listing.skipped, ...surveyed.skipped] };
   const review = await inSlices(buildReview(found, listing.videos.filter(isInScope), rules, now), signal);
 

@@ -15,6 +15,12 @@ export async function wantedIds(storage: Storage, sweepId?: string): Promise<Set
   return new Set([...kept, ...(await idsInSelections(storage))]);
 }
 
+/** The photos that others were deleted for. */
+export async function formerKeeperIds(storage: Storage): Promise<Set<AssetId>> {
+  const sweeps = await storedSweeps(storage).all();
+  return new Set(sweeps.flatMap(({ deleted }) => deleted.flatMap(({ keeperId }) => keeperId ?? [])));
+}
+
 export function isWanted(photo: PhotoRef, ids: ReadonlySet<AssetId>): boolean {
   return photo.isWanted === true || ids.has(photo.assetId);
 }

@@ -13,6 +13,7 @@ export const KEEP_COUNT = { conservative: 3, balanced: 2, aggressive: 1 } as con
 export interface CleanupRules extends Criteria {
   /** Held in a saved selection, or kept by the user in an earlier sweep. */
   wantedIds: ReadonlySet<AssetId>;
+  formerKeeperIds: ReadonlySet<AssetId>;
   distance: Distance;
 }
 
@@ -24,7 +25,11 @@ function proposalForShot(set: LookAlikeSet, rank: number, rules: CleanupRules): 
   const { original, copies } = set.shots[rank]!;
   if (isProtected(original.photo, rules.wantedIds)) return null;
   const flaw = flawOf(original, rules);
-  if (set.kind === 'single') return flaw && copies.length === 0 ? { ...flaw, keeperId: null } : null;
+  if (set.kind === 'single') {
+    // The best of a set is still that once the others are gone, or two sweeps would take the whole set.
+    const isBestOfASet = copies.length > 0 || rules.formerKeeperIds.has(original.photo.assetId);
+    return flaw && !isBestOfASet ? { ...flaw, keeperId: null } : null;
+  }
 
   const best = set.shots[0].original;
   if (rank === 0 || original.analysis.preview === 'tooSmall') return null;
@@ -36,7 +41,7 @@ function proposalForShot(set: LookAlikeSet, rank: number, rules: CleanupRules): 
   return { category: set.kind, reason: whyOutranked(original.analysis, best.analysis), keeperId };
 }
 
-/** A small copy leads its set when it is a favourite or has gained a caption or a place. The camera's own file must not go for it. */
+/** A small copy leads its set when it is a favourite or has gained a place. The camera's file must not go for it. */
 function carriesMore(copy: PhotoRef, keeper: PhotoRef): boolean {
   const isStripped = !copy.hasCameraTime && cameraDataOf(copy) < cameraDataOf(keeper);
   return hasExtraPart(copy, keeper) || (hasMorePixels(copy, keeper) && !isStripped);
