@@ -13,11 +13,11 @@ import { tell } from './terminal';
 
 const EXAMPLES = `
 Examples:
-  photo-cleaner                                   try the app on a sample library
-  photo-cleaner ~/Pictures                        open the app on your own photos
-  photo-cleaner pick ~/Trip --size 40 --save Best copy the best 40 into a new folder
-  photo-cleaner clean ~/Pictures                  list what could go; deletes nothing
-  photo-cleaner clean ~/Pictures --only exact --delete
+  photo-cleaner                            try the app on a sample library
+  photo-cleaner ~/Pictures                 open the app on your own photos
+  photo-cleaner pick ~/Trip --save Best    copy the best 40 into a new folder
+  photo-cleaner clean ~/Pictures           list what could go
+  photo-cleaner clean ~/Pictures --delete  ask, then move it to the trash
 
 Everything runs on this computer. No photo leaves it.`;
 
@@ -40,7 +40,7 @@ export function createProgram(): Command {
     .description(description)
     .version(version)
     .exitOverride()
-    .configureHelp({ showGlobalOptions: true, visibleGlobalOptions: () => forEveryCommand })
+    .configureHelp({ showGlobalOptions: true, visibleGlobalOptions: ({ parent }) => (parent ? forEveryCommand : []) })
     .configureOutput({ outputError: (message) => tell(message.trim().replaceAll('\n', ' ')) });
   const forEveryCommand = [
     new Option('--data-dir <folder>', "keep choices and the cache here, not in the system's usual place").argParser(
