@@ -35,6 +35,11 @@ it.each(['#f4cfb4', '#b97a52', '#7a4a30'])('tells open from closed eyes on skin 
   expect((await look(photoOf(person({ eyes: 'closed', skin })))).eyesOpen).toBeLessThan(0.2);
 });
 
+it.each(['#f4cfb4', '#4a2c1c'])('finds a dim face in black and white, on skin of %s', async (skin) => {
+  const dim = photoOf(person({ eyes: 'closed', skin })).modulate({ saturation: 0, brightness: 0.6 });
+  expect((await look(dim)).faces).toHaveLength(1);
+});
+
 it('judges a tilted head', async () => {
   expect((await look(photoOf(person({ eyes: 'open' }, 800, 500, 320, 25)))).eyesOpen).toBe(1);
   expect((await look(photoOf(person({ eyes: 'closed' }, 800, 500, 320, -25)))).eyesOpen).toBeLessThan(0.2);

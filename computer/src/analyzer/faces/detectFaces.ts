@@ -11,6 +11,8 @@ export interface Detection {
   /** Of the line through the eyes, in radians. */
   angle: number;
   logit: number;
+  /** Most likely scenery, but a face with closed eyes can be this faint too. */
+  isFaint: boolean;
 }
 
 const SIDE = 192;
@@ -21,6 +23,7 @@ const VALUE_AT = { centre: 0, size: 2, leftEye: 4, rightEye: 6 } as const;
 // Checking a candidate costs half as much as the search. Scenery gives many faint small ones, and few large ones.
 const LEAST_LOGIT = { small: -0.5, large: -2 } as const;
 const LARGE_FROM = 0.1;
+const MOST_TILT_IF_FAINT = Math.PI / 6;
 
 // The detector draws its box too tight where it is unsure.
 const FAINT_GROWTH = 1.25;
@@ -29,25 +32,30 @@ export function isSameFace(a: Detection, b: Detection): boolean {
   return distanceBetween(a.centre, b.centre) < Math.max(a.size, b.size) / 2;
 }
 
+function likelyAnchors(logits: Float32Array): number[] {
+  const anchors: number[] = [];
+  for (let anchor = 0; anchor < logits.length; anchor++) if (logits[anchor]! >= LEAST_LOGIT.large) anchors.push(anchor);
+  return anchors;
+}
+
 /** Searches a square of the picture for faces down to about a twentieth of its side. Surest first. */
 export async function detectFaces(image: RgbImage, centre: Point, side: number): Promise<Detection[]> {
   const square = regionAt(centre, side, side, 0);
-  const input = sample(image, square, SIDE, 2 / 255);
-  for (let i = 0; i < input.length; i++) input[i]! -= 1;
+  const input = sample(image, square, SIDE, { gain: 2 / 255, offset: -1 });
   const [shapes, logits] = await runModel<[Float32Array, Float32Array]>('detector', input);
 
   const candidates: Detection[] = [];
-  for (let anchor = 0; anchor < logits.length; anchor++) {
+  for (const anchor of likelyAnchors(logits)) {
     const logit = logits[anchor]!;
-    if (logit < LEAST_LOGIT.large) continue;
     const value = (at: number): number => shapes[anchor * VALUES_PER_ANCHOR + at]! / SIDE;
-    if (logit < LEAST_LOGIT.small && value(VALUE_AT.size) < LARGE_FROM) continue;
     const u = ((anchor % ANCHORS_ACROSS) + 0.5) / ANCHORS_ACROSS;
     const v = (Math.floor(anchor / ANCHORS_ACROSS) + 0.5) / ANCHORS_ACROSS;
     const point = (at: number): Point => pointIn(square, u + value(at), v + value(at + 1));
     const angle = angleOf(point(VALUE_AT.leftEye), point(VALUE_AT.rightEye));
-    const size = value(VALUE_AT.size) * side * (logit < LEAST_LOGIT.small ? FAINT_GROWTH : 1);
-    candidates.push({ centre: point(VALUE_AT.centre), size, angle, logit });
+    const isFaint = logit < LEAST_LOGIT.small;
+    if (isFaint && (value(VALUE_AT.size) < LARGE_FROM || Math.abs(angle) > MOST_TILT_IF_FAINT)) continue;
+    const size = value(VALUE_AT.size) * side * (isFaint ? FAINT_GROWTH : 1);
+    candidates.push({ centre: point(VALUE_AT.centre), size, angle, logit, isFaint });
   }
 
   const distinct: Detection[] = [];

@@ -27,7 +27,7 @@ const SIDE = 192;
 const LANDMARK = { leftEye: 33, rightEye: 263, leftCheek: 234, rightCheek: 454, forehead: 10, chin: 152 } as const;
 
 export async function fitMesh(image: RgbImage, region: Region, tones: 'colour' | 'grey'): Promise<Mesh> {
-  const input = sample(image, region, SIDE, 1 / 255);
+  const input = sample(image, region, SIDE, { gain: 1 / 255, offset: 0 });
   const [values, logits, features] = await runModel<[Float32Array, Float32Array, Float32Array]>(
     'mesh',
     tones === 'grey' ? toGrey(input) : input,
