@@ -23,6 +23,11 @@ interface Cell {
   bottom: number;
 }
 
+interface Edges {
+  slopes: number[];
+  bends: number[];
+}
+
 type Grid = Pick<PixelMeasurements, 'columns' | 'rows'>;
 type Tones = Pick<PixelMeasurements, 'histogram' | 'darkest' | 'medians' | 'brightest'>;
 
@@ -31,7 +36,7 @@ export function measurePixels(preview: RgbImage): PixelMeasurements {
   const tilesIn = (length: number): number => Math.max(1, Math.round((TILES_ALONG * length) / longerSide));
   const grid = { columns: tilesIn(preview.width), rows: tilesIn(preview.height) };
   const tiles = cellsOf(preview, grid);
-  const grey = greyOf(preview);
+  const grey = { greys: greysOf(preview), width: preview.width, height: preview.height };
   return { thumbnail: thumbnailOf(preview), longerSide, ...grid, ...tonesOf(grey, tiles), ...edgesOf(grey, tiles) };
 }
 
@@ -71,63 +76,73 @@ function thumbnailOf(preview: RgbImage): Uint8Array {
   return thumbnail;
 }
 
-function greyOf({ data, width, height }: RgbImage): GreyImage {
+function greysOf({ data, width, height }: RgbImage): Uint8Array {
   const greys = new Uint8Array(width * height);
-  for (let i = 0; i < greys.length; i++) {
-    greys[i] = (77 * data[3 * i]! + 150 * data[3 * i + 1]! + 29 * data[3 * i + 2]! + 128) >> 8;
+  for (let i = 0, at = 0; i < greys.length; i++, at += 3) {
+    greys[i] = (77 * data[at]! + 150 * data[at + 1]! + 29 * data[at + 2]! + 128) >> 8;
   }
-  return { greys, width, height };
+  return greys;
 }
 
-function tonesOf({ greys, width }: GreyImage, tiles: Cell[]): Tones {
+function countGreys({ greys, width }: GreyImage, { left, right, top, bottom }: Cell, counts: Int32Array): void {
+  counts.fill(0);
+  for (let y = top; y < bottom; y++) {
+    for (let i = y * width + left, end = y * width + right; i < end; i++) counts[greys[i]!]!++;
+  }
+}
+
+function greyAtRank(counts: Int32Array, rank: number): number {
+  let grey = 0;
+  for (let passed = counts[0]!; passed <= rank; passed += counts[grey]!) grey++;
+  return grey;
+}
+
+function tonesOf(image: GreyImage, tiles: Cell[]): Tones {
   const histogram = new Uint32Array(TONES);
   const darkest: number[] = [];
   const medians: number[] = [];
   const brightest: number[] = [];
   const counts = new Int32Array(256);
-  const greyAtRank = (rank: number): number => {
-    let grey = 0;
-    for (let passed = counts[0]!; passed <= rank; passed += counts[grey]!) grey++;
-    return grey;
-  };
-  for (const { left, right, top, bottom } of tiles) {
-    counts.fill(0);
-    for (let y = top; y < bottom; y++) {
-      for (let i = y * width + left, end = y * width + right; i < end; i++) counts[greys[i]!]!++;
-    }
+  tiles.forEach((tile) => {
+    countGreys(image, tile, counts);
     for (let grey = 0; grey < 256; grey++) histogram[(grey * TONES) >> 8]! += counts[grey]!;
-    const area = (right - left) * (bottom - top);
-    darkest.push(greyAtRank(0));
-    medians.push(greyAtRank(area >> 1));
-    brightest.push(greyAtRank(area - 1));
-  }
+    const area = (tile.right - tile.left) * (tile.bottom - tile.top);
+    darkest.push(greyAtRank(counts, 0));
+    medians.push(greyAtRank(counts, area >> 1));
+    brightest.push(greyAtRank(counts, area - 1));
+  });
   return { histogram, darkest, medians, brightest };
 }
 
-function edgesOf({ greys, width, height }: GreyImage, tiles: Cell[]): Pick<PixelMeasurements, 'slopes' | 'bends'> {
-  const slopes: number[] = [];
-  const bends: number[] = [];
-  const steps = STEPS.map(([right, down]) => down * width + right);
-  for (const tile of tiles) {
-    const [left, right] = [Math.max(tile.left, LONGEST_STEP), Math.min(tile.right, width - LONGEST_STEP)];
-    const [top, bottom] = [Math.max(tile.top, LONGEST_STEP), Math.min(tile.bottom, height - LONGEST_STEP)];
-    for (const step of steps) {
-      let steepest = 0;
-      let mostBent = 0;
-      for (let y = top; y < bottom; y++) {
-        // A chessboard's half of the pixels judges as well as all of them.
-        for (let i = y * width + left + (y & 1), end = y * width + right; i < end; i += 2) {
-          const a = greys[i - step]!;
-          const b = greys[i + step]!;
-          const slope = Math.abs(a - b);
-          const bend = Math.abs(a + b - 2 * greys[i]!);
-          if (slope > steepest) steepest = slope;
-          if (bend > mostBent) mostBent = bend;
-        }
-      }
-      slopes.push(steepest);
-      bends.push(mostBent);
+function addEdge({ greys, width }: GreyImage, { left, right, top, bottom }: Cell, step: number, edges: Edges): void {
+  let steepest = 0;
+  let mostBent = 0;
+  for (let y = top; y < bottom; y++) {
+    // A chessboard's half of the pixels judges as well as all of them.
+    for (let i = y * width + left + (y & 1), end = y * width + right; i < end; i += 2) {
+      const a = greys[i - step]!;
+      const b = greys[i + step]!;
+      const slope = Math.abs(a - b);
+      const bend = Math.abs(a + b - 2 * greys[i]!);
+      if (slope > steepest) steepest = slope;
+      if (bend > mostBent) mostBent = bend;
     }
   }
-  return { slopes, bends };
+  edges.slopes.push(steepest);
+  edges.bends.push(mostBent);
+}
+
+function edgesOf(image: GreyImage, tiles: Cell[]): Edges {
+  const edges: Edges = { slopes: [], bends: [] };
+  const steps = STEPS.map(([right, down]) => down * image.width + right);
+  for (const { left, right, top, bottom } of tiles) {
+    const inner = {
+      left: Math.max(left, LONGEST_STEP),
+      right: Math.min(right, image.width - LONGEST_STEP),
+      top: Math.max(top, LONGEST_STEP),
+      bottom: Math.min(bottom, image.height - LONGEST_STEP),
+    };
+    for (const step of steps) addEdge(image, inner, step, edges);
+  }
+  return edges;
 }

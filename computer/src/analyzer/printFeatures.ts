@@ -22,11 +22,11 @@ export function paletteOf(square: Float32Array): Float32Array {
   const tint = planeOf(square, tintOf);
   const middle = meanOf(luma) + 1;
   const histogram = new SoftHistogram([BANDS, BRIGHTNESSES, HUES, HUES]);
-  for (let i = 0; i < luma.length; i++) {
+  luma.forEach((tone, i) => {
     const height = Math.floor(i / FEATURE_SIDE) / (FEATURE_SIDE - 1);
-    const brightness = Math.min(1, (1.4 * luma[i]!) / (luma[i]! + middle));
+    const brightness = Math.min(1, (1.4 * tone) / (tone + middle));
     histogram.add([height, brightness, huePlace(warmth[i]!), huePlace(tint[i]!)], 1);
-  }
+  });
   return histogram.toVector((count) => Math.log(1 + 10 * count));
 }
 

@@ -48,7 +48,7 @@ export function createWorkerPool(filename: string): WorkerPool {
   let starting: Promise<Started> | undefined;
 
   async function start(): Promise<Started> {
-    const { Piscina } = await import('piscina');
+    const { default: Piscina } = await import('piscina');
     const threads = new Piscina({
       filename,
       name: 'ready',
