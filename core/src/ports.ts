@@ -47,7 +47,8 @@ export interface Unanalysable {
 /** `quick` lets the analyser stop at a glance where the photo is plainly fine. */
 export type Look = 'quick' | 'close';
 
-export type Distance = (a: Likeness, b: Likeness) => number;
+/** A distance of `toBeat` (0.35 at most) or more may be given as infinity. */
+export type Distance = (a: Likeness, b: Likeness, toBeat?: number) => number;
 
 export interface Analyzer {
   /** Cached results of another revision are analysed again. From 0 to 65,535. */

@@ -67,7 +67,7 @@ function* addSetsOfShoot(entrants: readonly Entrant[], distance: Distance, sets:
     let nearest: NearSet | undefined;
     let least = NEAR_DISTANCE;
     for (const set of shoot.setsAround(position)) {
-      const gap = distance(set[0].shot.original.analysis, entrant.shot.original.analysis);
+      const gap = distance(set[0].shot.original.analysis, entrant.shot.original.analysis, least);
       if (gap < least) {
         nearest = set;
         least = gap;

@@ -70,17 +70,19 @@ function bestAround(centre: Shift, { top, bottom, columns, stride }: Region, rea
     const first = start + Math.max(top, 0 - down) * row;
     const end = start + Math.min(bottom, SIDE - down) * row;
     for (let right = centre.right - reach; right <= centre.right + reach; right += step) {
-      const raise = right < 0 ? -right : 0;
-      const lower = right < 0 ? 0 : right;
-      const overlap = columns & (0xffff >> lower);
+      // Moving the second picture one way is moving the first the other way, so one shift of bits serves both.
+      const cells = right < 0 ? -right : right;
+      const movedAt = right < 0 ? 0 : offset;
+      const toStill = right < 0 ? offset : -offset;
+      const overlap = right < 0 ? columns >> cells : columns & (0xffff >> cells);
       let compared = 0;
       let opposed = 0;
-      for (let i = first; i < end; i += stride) {
-        const a = words[i]!;
-        const b = (words[i + offset]! << raise) >> lower;
-        const inBoth = a & b & overlap;
+      for (let i = first + movedAt, last = end + movedAt; i < last; i += stride) {
+        const moved = words[i]! >> cells;
+        const still = words[i + toStill]!;
+        const inBoth = moved & still & overlap;
         compared += bitCounts[inBoth]!;
-        opposed += bitCounts[((a ^ b) >> 16) & inBoth]!;
+        opposed += bitCounts[inBoth & ((moved ^ still) >> 16)]!;
       }
       const alignment = beyondChance(compared, opposed);
       if (alignment <= most) continue;

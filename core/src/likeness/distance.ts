@@ -73,10 +73,12 @@ export function wholePrintDistance(limits: { estimate: number; gap: number }): (
   };
 }
 
+const asRetake = (gap: number): number => NEAR_DISTANCE * Math.tanh(gap / NEAR_DISTANCE);
+
 /** The gap between two prints, brought below `NEAR_DISTANCE` where the pictures line up, and above where they do not. */
 export function checkedByAlignment(gap: number, a: Likeness, b: Likeness, needed: number): number {
   const isRetake = linesUp(a.signature, b.signature, needed) && !hasChangedSubject(a.signature, b.signature);
-  return isRetake ? NEAR_DISTANCE * Math.tanh(gap / NEAR_DISTANCE) : Math.max(gap, NEAR_DISTANCE);
+  return isRetake ? asRetake(gap) : Math.max(gap, NEAR_DISTANCE);
 }
 
 /** The more two prints differ, the better the pictures must line up. Past the bend, a change of light explains the gap. */
@@ -94,9 +96,9 @@ function alignmentNeeded(gap: number): number {
 const plainnessOf = (print: Int8Array): number => (print[SKETCH_LENGTH] ?? 0) / STEPS_PER_UNIT;
 
 /** For the computer's prints. */
-export const distance: Distance = (a, b) => {
+export const distance: Distance = (a, b, toBeat = NEAR_DISTANCE) => {
   const gap = gapWorthAligning(a.featurePrint, b.featurePrint);
-  if (gap === Infinity) return gap;
+  if (asRetake(gap) >= toBeat) return Infinity;
   const needed = alignmentNeeded(Math.sqrt(gap * gap + plainnessOf(a.featurePrint) * plainnessOf(b.featurePrint)));
   return checkedByAlignment(gap, a, b, needed);
 };

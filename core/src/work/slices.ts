@@ -1,7 +1,8 @@
 /** Long work, written to `yield` every few milliseconds so that the screen can be drawn in between. */
 export type Work<Result> = Generator<void, Result, void>;
 
-const SLICE_MS = 20;
+/** Leaves room, within the 50 ms that feel instant, for a garbage collection of a large library. */
+const SLICE_MS = 12;
 const SORTED_AT_ONCE = 512;
 
 export class Cancelled extends Error {
@@ -14,9 +15,13 @@ export function stopIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new Cancelled();
 }
 
+/** Shared, since jobs that follow one another would otherwise each add a slice to the same hold. */
+let sliceEnd = 0;
+
 /** Gives a function to await between steps of work, which lets the screen draw whenever a slice is used up. */
 export function pacer(signal?: AbortSignal): () => Promise<void> | undefined {
-  let sliceEnd = Date.now() + SLICE_MS;
+  const followsAJob = Math.abs(Date.now() - sliceEnd) <= SLICE_MS;
+  if (!followsAJob) sliceEnd = Date.now() + SLICE_MS;
   const rest = async (): Promise<void> => {
     await new Promise((resume) => setTimeout(resume, 0));
     sliceEnd = Date.now() + SLICE_MS;
