@@ -8,6 +8,8 @@ export function loadSharp(): Promise<typeof sharp> {
     // Each core has a photo of its own, and the cache would keep files open that are about to be deleted.
     loaded.concurrency(1);
     loaded.cache(false);
+    // It would search every JPEG for a gain map, of which nothing is used.
+    loaded.block({ operation: ['VipsForeignLoadUhdr'] });
     return loaded;
   }));
 }
