@@ -45,6 +45,8 @@ describe('the order', () => {
     expect(picker.pick(choose(2))).toEqual(['beach', 'beachLater']);
     expect(picker.pick(choose(2, { mix: 'balanced' }))).toEqual(['beach', 'castle']);
     expect(picker.pick(choose(2, { mix: 'balanced', diversity: 10 }))).toEqual(['beach', 'beachLater']);
+    const reasons = ['beach', 'castle'].map((id) => whyPicked(picker.find(id), choose(2, { mix: 'balanced' })));
+    expect(reasons).toEqual(['Best of its moment', 'Adds variety']);
     expect(picker.pick(choose(2, { diversity: 100 }))).toEqual(['beach', 'castle']);
   });
 

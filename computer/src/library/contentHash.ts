@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 
-const CHUNK_BYTES = 1024 * 1024;
+const CHUNK_BYTES = 128 * 1024;
 
 /** The SHA-256 of the files one after another, or null where one can't be read. */
 export async function contentHash(paths: readonly string[]): Promise<string | null> {

@@ -19,7 +19,6 @@ export interface Surroundings {
 const SCREENSHOT_NAME =
   /screen[ _-]?(shot|capture)|bildschirmfoto|capture d.[eé]|captura de (pantalla|tela|ecr)|schermata|schermafbeelding|снимок экрана|スクリーンショット|스크린샷|截屏|截图/i;
 const PANORAMA_ASPECT = 2.5;
-const WEIGHT_OF_A_NOTE = 1 / 1024;
 
 function subtypesOf({ main, shown, media, sidecars }: Item): MediaSubtype[] {
   if (main.kind === 'video') return ['video'];
@@ -37,9 +36,8 @@ function subtypesOf({ main, shown, media, sidecars }: Item): MediaSubtype[] {
   return [...subtypes];
 }
 
-function metadataCountOf({ main, sidecars }: Item): number {
-  const notes = (main.facts.noteCount ?? 0) + sumOf(sidecars, ({ file }) => 1 + (file.facts.noteCount ?? 0));
-  return (main.facts.metadataCount ?? 0) + notes * WEIGHT_OF_A_NOTE;
+function noteCountOf({ main, sidecars }: Item): number {
+  return (main.facts.noteCount ?? 0) + sumOf(sidecars, ({ file }) => 1 + (file.facts.noteCount ?? 0));
 }
 
 export function photoRefOf(item: Item, { zones, favorites, wanted, savedAlbums, albumsOf }: Surroundings): PhotoRef {
@@ -72,7 +70,8 @@ export function photoRefOf(item: Item, { zones, favorites, wanted, savedAlbums, 
     width: shown.facts.width ?? 0,
     height: shown.facts.height ?? 0,
     albumIds: [...albumIds],
-    metadataCount: metadataCountOf(item),
+    metadataCount: main.facts.metadataCount ?? 0,
+    noteCount: noteCountOf(item),
     canDelete: !whyUndeletable(item),
     isWanted: withLinks(item).some((place) => wanted.has(place.main.path)),
     isSavedCopy: foldersAround(main.path).some((folder) => savedAlbums.has(folder)),

@@ -1,7 +1,7 @@
 import { NEAR_DISTANCE } from '../likeness/distance';
 import type { JudgedPhoto } from '../model/analysis';
 import type { LookAlikeSet, Shot } from '../model/lookAlikes';
-import { cameraDataOf, hasSubtype, type AssetId, type PhotoRef } from '../model/photo';
+import { hasSubtype, type AssetId, type PhotoRef } from '../model/photo';
 import type { Proposal } from '../model/review';
 import type { Distance } from '../ports';
 import { flawOf, type Criteria } from './flaws';
@@ -43,7 +43,7 @@ function proposalForShot(set: LookAlikeSet, rank: number, rules: CleanupRules): 
 
 /** A small copy leads its set when it is a favourite or has gained a place. The camera's file must not go for it. */
 function carriesMore(copy: PhotoRef, keeper: PhotoRef): boolean {
-  const isStripped = !copy.hasCameraTime && cameraDataOf(copy) < cameraDataOf(keeper);
+  const isStripped = !copy.hasCameraTime && copy.metadataCount < keeper.metadataCount;
   return hasExtraPart(copy, keeper) || (hasMorePixels(copy, keeper) && !isStripped);
 }
 

@@ -1,5 +1,5 @@
 import type { PhotoAnalysis } from '../model/analysis';
-import { cameraDataOf, hasSubtype, type PhotoRef } from '../model/photo';
+import { hasSubtype, type PhotoRef } from '../model/photo';
 import type { Reason } from '../model/review';
 import { clearestLead, type Merit } from '../scoring/comparison';
 import { EYES_CLOSED_BELOW } from './flaws';
@@ -29,5 +29,5 @@ export function hasExtraPart(a: PhotoRef, b: PhotoRef): boolean {
 export function whyLesserCopy(copy: PhotoRef, keeper: PhotoRef): Reason {
   if (hasMorePixels(keeper, copy)) return 'smallerCopy';
   if (hasExtraPart(keeper, copy)) return 'stillCopy';
-  return cameraDataOf(copy) < cameraDataOf(keeper) ? 'barerCopy' : 'resavedCopy';
+  return copy.metadataCount < keeper.metadataCount ? 'barerCopy' : 'resavedCopy';
 }

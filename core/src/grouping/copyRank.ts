@@ -14,8 +14,10 @@ const GROUNDS: readonly ((photo: PhotoRef) => number)[] = [
   (photo) => photo.width * photo.height,
   // A JPEG exported from a HEIC came later, though it has the same date, metadata and pixels.
   (photo) => Number(formatOf(photo) === 'heic'),
+  (photo) => photo.noteCount ?? 0,
   (photo) => Number(subSecondsOf(photo) > 0),
-  (photo) => photo.albumIds.length,
+  // Not how many: a file deep in a folder of downloads is in every folder above it.
+  (photo) => Number(photo.albumIds.length > 0),
   (photo) => -clockSecondOf(photo),
   // Copying adds to a name: "IMG_1 (1)", "IMG_1 copy".
   (photo) => -photo.fileName.length,

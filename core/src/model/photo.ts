@@ -31,8 +31,10 @@ export interface PhotoRef {
   width: number;
   height: number;
   albumIds: readonly AlbumId[];
-  /** How many kinds of camera metadata it carries. Captions, keywords and sidecars together add less than one. */
+  /** How many kinds of camera metadata the file carries, to tell an original from an export. */
   metadataCount: number;
+  /** How many sidecars, captions and the like were added to it, where the library can tell. */
+  noteCount?: number;
   /** False for photos that the system will not let go, such as those of a shared album. */
   canDelete: boolean;
   /** The library knows that the user wants it, as when it is in an album that they saved. */
@@ -55,11 +57,6 @@ export interface SkippedPhoto {
 
 export function hasSubtype(photo: PhotoRef, subtype: MediaSubtype): boolean {
   return photo.mediaSubtype.includes(subtype);
-}
-
-/** Without captions and the like, which an export may have gained. */
-export function cameraDataOf(photo: PhotoRef): number {
-  return Math.floor(photo.metadataCount);
 }
 
 /** Not `localeCompare`: results must not depend on the device's language. */

@@ -41,7 +41,7 @@ function praiseOf({ analysis }: JudgedPhoto): string {
 }
 
 /** In plain words, why a photo is in the selection. */
-export function whyPicked({ judged, set }: Candidate, choice: Choice): string {
+export function whyPicked({ judged, set, rank = 0, isBestOfItsMoment }: Candidate, choice: Choice): string {
   if (choice.pinnedIn.includes(judged.photo.assetId)) return 'Your choice';
   if (judged !== leadOf(set)) return `Fills the size: ${whyLeftOut({ judged, set }, choice).toLowerCase()}`;
   const rival = set.shots.find(({ original }) => original !== judged)?.original;
@@ -50,8 +50,9 @@ export function whyPicked({ judged, set }: Candidate, choice: Choice): string {
     return `Best of ${set.shots.length}: ${merit ? WON_ON[merit] : 'close call'}`;
   }
   const diversity = diversityOf(choice);
-  if (diversity === null) return 'Among the best of its moment';
-  return praiseOf(judged) || (diversity > 0 ? 'Adds variety' : 'The best of the rest');
+  if (diversity === null) return isBestOfItsMoment ? 'Best of its moment' : 'Next best of its moment';
+  if (diversity > 0 && rank >= choice.size) return 'Adds variety';
+  return isBestOfItsMoment ? 'Best of its moment' : praiseOf(judged) || 'The best of the rest';
 }
 
 /** In plain words, why a photo is not in the selection. */

@@ -5,7 +5,7 @@ import type { AssetId } from '../model/photo';
 import type { Choice } from '../model/selection';
 import { cached } from '../work/collections';
 import { each, type Work } from '../work/slices';
-import { momentsOf } from './moments';
+import { momentsOf, type Moment } from './moments';
 import { noveltyTable } from './novelty';
 import { applyPins } from './pins';
 import { storyOrder } from './storyOrder';
@@ -19,6 +19,9 @@ export interface Candidate {
   set: LookAlikeSet;
   /** Its place in capture order. */
   index: number;
+  /** Its place by quality alone, if it leads its set. */
+  rank?: number;
+  isBestOfItsMoment?: boolean;
 }
 
 /** Picks from one source, again and again. It keeps each order that it has worked out. */
@@ -67,6 +70,14 @@ export function* createPicker({ photos, sets }: Pick<Survey, 'photos' | 'sets'>)
   const candidates = new Map<AssetId, Candidate>();
   yield* each(photos, (judged, index) => {
     candidates.set(judged.photo.assetId, { judged, set: setOf.get(judged)!, index });
+  });
+  const momentsSeen = new Set<Moment | undefined>();
+  yield* each(leads, (lead, rank) => {
+    Object.assign(candidates.get(lead.photo.assetId)!, {
+      rank,
+      isBestOfItsMoment: !momentsSeen.has(moments.get(lead)),
+    });
+    momentsSeen.add(moments.get(lead));
   });
   const orders = new Map<number | null, Iterable<JudgedPhoto>>();
 

@@ -20,6 +20,12 @@ describe('which copy is kept', () => {
     ['an edit over a Live Photo', { mediaSubtype: ['edited'] }, { mediaSubtype: ['live'] }],
     ['a Live Photo over its still', { mediaSubtype: ['live'] }, { metadataCount: 9 }],
     ['a RAW pair over its JPEG', { mediaSubtype: ['raw'] }, { metadataCount: 9 }],
+    ['pixels over a caption', {}, { ...SMALL, noteCount: 1 }],
+    [
+      'a plain name over a deeper folder',
+      { albumIds: ['Trip'], fileName: 'a.jpg', noteCount: 0, byteSize: 3e6 },
+      { albumIds: ['Old', 'Old/More'], fileName: 'a (1).jpg' },
+    ],
     ['camera metadata over pixels', SMALL, { metadataCount: 1 }],
     ['pixels over albums', {}, { ...SMALL, albumIds: ['trip'] }],
     ['a HEIC over its larger export', { fileName: 'z.HEIC' }, { byteSize: 5e6, albumIds: ['exports'] }],
