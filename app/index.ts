@@ -1,3 +1,4 @@
+import './src/shell/configureZod';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';

@@ -35,9 +35,12 @@ export async function openApp(
   const page = await (await browser.newContext(options)).newPage();
   page.setDefaultTimeout(90_000);
 
-  /** Uncaught errors, and requests to any other host. A test expects none. */
+  /** Uncaught errors, breaches of the page's policy, and requests to any other host. A test expects none. */
   const faults: string[] = [];
   page.on('pageerror', (error) => faults.push(error.message));
+  await page.addInitScript(
+    "addEventListener('securitypolicyviolation', (event) => reportError(Error(event.violatedDirective)))",
+  );
   page.on('request', (request) => {
     const address = new URL(request.url());
     if (address.protocol !== 'data:' && address.origin !== new URL(server.url).origin) faults.push(address.href);
@@ -57,12 +60,12 @@ export type OpenApp = Awaited<ReturnType<typeof openApp>>;
 /** Waits for the photos in view and for animations that end. */
 export async function settled(page: Page) {
   await page.waitForFunction(() => {
-    const isLoading = (image: HTMLImageElement) => {
+    const isLoading = [...document.images].some((image) => {
       const { top, bottom, left, right } = image.getBoundingClientRect();
       return !image.complete && bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
-    };
-    const willEnd = (one: Animation) => one.playState === 'running' && one.effect?.getTiming().iterations !== Infinity;
-    return ![...document.images].some(isLoading) && !document.getAnimations().some(willEnd);
+    });
+    const running = document.getAnimations().filter(({ playState }) => playState === 'running');
+    return !isLoading && running.every(({ effect }) => effect?.getTiming().iterations === Infinity);
   });
 }
 

@@ -89,7 +89,7 @@ describe.skipIf(lacksBrowser)('picking by touch on a phone', () => {
 
   it('moves the timeline with the size, and jumps to a day of the sectioned grid', async () => {
     await on.pickFrom('Lisbon');
-    await on.radio('Story').tap();
+    await on.radio('Whole story').tap();
     for (const [stop, size] of [
       ['Book', 60],
       ['Post', 10],
@@ -122,6 +122,23 @@ describe.skipIf(lacksBrowser)('picking by touch on a phone', () => {
 
     await on.touch(steps(8, (i) => [{ x, y: y + 25 * i }]));
     await on.viewer.waitFor({ state: 'hidden' });
+  });
+
+  it("closes only the topmost sheet or viewer on the browser's Back", async () => {
+    await on.pickFrom('Friends');
+    const address = app.page.url();
+    await on.tiles().tap();
+    await on.viewer.waitFor();
+    await keys('Shift+?');
+    for (const topmost of [on.dialog('Keyboard shortcuts'), on.viewer]) {
+      await topmost.waitFor();
+      await app.page.evaluate('history.back()');
+      await topmost.waitFor({ state: 'hidden' });
+      await soon(async () => app.page.url()).toBe(address);
+    }
+    expect(await on.fileNames()).toEqual(['open.jpg']);
+    await app.page.goBack();
+    await on.dial.waitFor({ state: 'hidden' });
   });
 
   it('compares two frames with zoom and pan locked, marks the blink, and changes the keeper', async () => {
@@ -173,6 +190,15 @@ describe.skipIf(lacksBrowser)('picking by keyboard in a wide window, with reduce
     await expectAccessible();
     await keys('6', 'Enter');
     await soon(on.fileNames).toHaveLength(16);
+  });
+
+  it('leaves the arrows to the diversity slider, and undoes its move while it has the focus', async () => {
+    await on.pickFrom('Lisbon');
+    const slider = app.page.getByRole('slider', { name: 'Diversity' });
+    await slider.press('ArrowRight');
+    await soon(() => slider.inputValue()).toBe('51');
+    await keys('ControlOrMeta+z');
+    await soon(() => slider.inputValue()).toBe('50');
   });
 
   it('walks the grid beside a preview, and keeps, cuts and undoes', async () => {

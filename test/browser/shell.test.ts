@@ -54,10 +54,10 @@ describe.skipIf(lacksBrowser).each([
     const { page } = app;
     await button('Settings').press('Enter');
     const saved = page.waitForResponse(/writeStored/);
-    await page.getByRole('radio', { name: /^Story/ }).press('Space');
+    await page.getByRole('radio', { name: /^Whole story/ }).press('Space');
     await (await saved).finished();
     await page.reload();
-    expect(await page.getByRole('radio', { name: /^Story/ }).isChecked()).toBe(true);
+    expect(await page.getByRole('radio', { name: /^Whole story/ }).isChecked()).toBe(true);
     await expectAccessible();
 
     await button('Reset analysis cache').press('Enter');

@@ -6,6 +6,8 @@ import { selectAccess } from '../state/accessSlice';
 import { acceptEntitlement, verifyEntitlement } from '../state/entitlementSlice';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { refreshLibrary } from '../state/library';
+import { saveAtOnce } from '../state/saving';
+import { onLeaving } from './onLeaving';
 
 /** The screens, and what keeps them up to date with the device. */
 export function Main(): ReactNode {
@@ -24,6 +26,8 @@ export function Main(): ReactNode {
     void dispatch(verifyEntitlement());
     return platform.store?.onEntitlement((entitlement) => dispatch(acceptEntitlement(entitlement)));
   }, [platform, dispatch]);
+
+  useEffect(() => onLeaving(() => dispatch(saveAtOnce())), [dispatch]);
 
   return (
     <>

@@ -33,11 +33,21 @@ export function flushSaves(): AppThunk<Promise<boolean>> {
  * Stores user data, one write at a time and in order. A write replaces a waiting one of the same `key`.
  * One that fails is shown above every screen with a retry, and is tried again with the next save.
  */
-export function save(key: string, write: Write): AppThunk {
+export function save(key: string, write: Write, waitMs = 0): AppThunk {
   return (dispatch, getState) => {
     const { unsaved } = queueOf(getState);
     unsaved.delete(key);
     unsaved.set(key, write);
-    void dispatch(flushSaves());
+    if (waitMs > 0) setTimeout(() => void dispatch(flushSaves()), waitMs);
+    else void dispatch(flushSaves());
+  };
+}
+
+/** A page that is closing cannot wait its turn. The writes stay queued, so one that lives on repeats them in order. */
+export function saveAtOnce(): AppThunk {
+  return (_, getState, { storage }) => {
+    const queue = queueOf(getState);
+    const { tail, unsaved } = queue;
+    queue.tail = Promise.allSettled([...unsaved.values()].map((write) => write(storage))).then(() => tail);
   };
 }

@@ -10,7 +10,6 @@ const VARIANTS = {
   secondary: { ground: 'fill', ink: 'accent' },
   plain: { ground: null, ink: 'accent' },
   danger: { ground: 'danger', ink: 'onAccent' },
-  onPhoto: { ground: 'scrim', ink: 'onScrim' },
 } as const satisfies Record<string, { ground: ColorName | null; ink: ColorName }>;
 
 /** What a notice, an empty state or a dialog offers. */

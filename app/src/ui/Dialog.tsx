@@ -9,14 +9,13 @@ import { radius, space, themedStyles } from './theme';
 interface DialogProps extends OverlayProps {
   message: string;
   confirm: Pick<ButtonProps, 'label' | 'onPress' | 'variant' | 'isBusy'>;
-  cancelLabel?: string;
 }
 
 /** A question with two answers. The safe one comes first, so that it takes the focus. */
 export function Dialog({
   message,
   confirm,
-  cancelLabel = strings.cancel,
+
   children,
   ...overlay
 }: DialogProps): ReactNode {
@@ -33,7 +32,7 @@ export function Dialog({
           </Text>
           {children}
           <View style={styles.answers}>
-            <Button label={cancelLabel} variant="secondary" onPress={overlay.onClose} style={styles.answer} />
+            <Button label={strings.cancel} variant="secondary" onPress={overlay.onClose} style={styles.answer} />
             <Button {...confirm} style={styles.answer} />
           </View>
         </ScrollView>

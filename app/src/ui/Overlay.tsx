@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { ShortcutLayer } from './keyboard/useShortcuts';
+import { Layer } from './Layer';
 import { themedStyles } from './theme';
 
 export interface OverlayProps {
@@ -30,7 +30,9 @@ export function Overlay({ title, isOpen, onClose, onClosed, children }: OverlayP
       <GestureHandlerRootView style={styles.veil} onAccessibilityEscape={onClose}>
         <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
         <KeyboardAvoidingView behavior="padding" style={styles.content}>
-          <ShortcutLayer isOpen={isOpen}>{children}</ShortcutLayer>
+          <Layer isOpen={isOpen} onBack={onClose}>
+            {children}
+          </Layer>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Action } from './Button';
-import { space } from './theme';
 import { Thumbnail, type ShownPhoto } from './Thumbnail';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -15,7 +14,7 @@ export interface PhotoTileProps extends Omit<TouchableProps, 'onLongPress'> {
   actions?: readonly Action[];
 }
 
-/** A photo that can be tapped. Its children, such as badges, lie over its bottom left corner. */
+/** A photo that can be tapped. Its children, such as badges, lie over its foot. */
 export function PhotoTile({ photo, size, onLongPress, actions, style, children, ...props }: PhotoTileProps): ReactNode {
   const rightClick = onLongPress && {
     onContextMenu(event: { preventDefault(): void }): void {
@@ -41,7 +40,7 @@ export function PhotoTile({ photo, size, onLongPress, actions, style, children, 
 }
 
 const styles = StyleSheet.create({
-  tile: { aspectRatio: 1, justifyContent: 'flex-end', gap: 2, padding: space.xs, overflow: 'hidden' },
+  tile: { aspectRatio: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   // Beneath the browser's focus ring.
   photo: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, zIndex: -1 },
 });

@@ -19,8 +19,9 @@ interface Words {
   tone?: 'text' | 'accent' | 'danger';
 }
 
+/** In the order shown, which voice control relies on. */
 function spoken({ label, detail, value }: Words): string {
-  return [label, value, detail].filter(Boolean).join(', ');
+  return [label, detail, value].filter(Boolean).join(', ');
 }
 
 function RowWords({ label, detail, value, icon, tone = 'text' }: Words): ReactNode {
@@ -35,12 +36,12 @@ function RowWords({ label, detail, value, icon, tone = 'text' }: Words): ReactNo
       {icon && <Icon icon={icon} color={tone === 'danger' ? 'danger' : 'accent'} />}
       <View style={styles.words}>
         <Text color={tone}>{label}</Text>
-        {hasLargeText && valueText}
         {detail !== undefined && (
           <Text variant="detail" color="secondary">
             {detail}
           </Text>
         )}
+        {hasLargeText && valueText}
       </View>
       {!hasLargeText && valueText}
     </>

@@ -1,30 +1,30 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
-import { sizes, space, themedStyles } from './theme';
+import { sizes, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 import { useHasLargeText } from './useLayout';
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
   options: readonly Value[];
-  labels: Readonly<Record<Value, string>>;
+  labelOf: (value: Value) => string;
   value: Value | null;
   onChange: (value: Value) => void;
-  /** `tabs` switch what is shown, where a `choice` sets a value. */
+  /** `tabs` switch what is shown, and are equally wide. A `choice` sets a value, and fits a narrow place. */
   kind?: 'choice' | 'tabs';
 }
 
 export function SegmentedControl<Value extends string>({
   label,
   options,
-  labels,
+  labelOf,
   value,
   onChange,
   kind = 'choice',
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
+  const isEven = !useHasLargeText() && kind === 'tabs';
   return (
     <View role={kind === 'tabs' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -32,15 +32,15 @@ export function SegmentedControl<Value extends string>({
         return (
           <Touchable
             key={option}
-            label={labels[option]}
+            label={labelOf(option)}
             {...(kind === 'tabs'
               ? { role: 'tab', 'aria-selected': isChosen }
               : { role: 'radio', 'aria-checked': isChosen })}
             onPress={() => onChange(option)}
-            style={[styles.segment, !hasLargeText && styles.even, isChosen && styles.chosen]}
+            style={[styles.segment, isEven && styles.even, isChosen && styles.chosen]}
           >
             <Text variant="detail" isStrong={isChosen} isCentered>
-              {labels[option]}
+              {labelOf(option)}
             </Text>
           </Touchable>
         );
@@ -55,7 +55,6 @@ const useStyles = themedStyles((colors) => ({
     flexGrow: 1,
     minHeight: sizes.touch,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
     borderRadius: sizes.touch / 2,
     borderWidth: 3,
     borderColor: colors.fill,

@@ -7,4 +7,7 @@ export const strings = {
   retry: 'Try again',
   failed: 'Something went wrong',
   shortcuts: 'Keyboard shortcuts',
+  undo: 'Undo',
+  redo: 'Redo',
+  moves: { Left: 'Previous photo', Right: 'Next photo', Up: 'Photo above', Down: 'Photo below' },
 } as const;

@@ -41,7 +41,7 @@ const dark: Colors = {
   veil: 'rgba(0, 0, 0, 0.65)',
 };
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radius = { small: 8, card: 14, sheet: 24, capsule: 999 } as const;
 export const sizes = { touch: 44, gridGap: 2, column: 640, wideColumn: 960, wide: 768 } as const;
 export const motion = { short: 200 } as const;

@@ -56,9 +56,9 @@ it('Pin override', async () => {
   await longPressAndChoose(WORST, 'Keep');
   await press(/^Not chosen/, 'switch');
 
-  await press('Story', 'radio');
+  await press('Whole story', 'radio');
 
-  expect(screen.getByRole('radio', { name: 'Story', checked: true })).toBeTruthy();
+  expect(screen.getByRole('radio', { name: 'Whole story', checked: true })).toBeTruthy();
   expect(chosenIds()).toHaveLength(20);
   expect(chosenIds()).toContain(WORST);
   const badge = within(tileOf(WORST)).getByText('Kept').parent!;

@@ -1,9 +1,9 @@
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { reviewInProgress } from '@photo-cleaner/core/cleanup/sweepRecords';
 import { HOUR } from '@photo-cleaner/core/model/time';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { NOON } from '../../../test/fakes/photos';
-import { currentRoute, press } from '../support/renderApp';
+import { currentRoute, goToBackground, press } from '../support/renderApp';
 import { appWith, blurry, labelOf, retakes, runCleanup, shownAs, tap, tile, underReview } from './steps';
 
 const compare = async (id: string) => fireEvent(await tile(id), 'longPress');
@@ -17,6 +17,18 @@ it('toggles a photo with a tap, and counts it in the footer and the bar of space
   expect(within(await tile('shaken')).getByText('Kept')).toBeTruthy();
   expect([screen.getByText('1 photo to delete'), screen.getByText('Frees 3 MB')]).toHaveLength(2);
   expect(screen.getByRole('button', { name: 'Blurry, 3 MB' })).toBeTruthy();
+});
+
+it('stores a tap on going to the background, without waiting for a save that hangs', async () => {
+  const {
+    platform: { storage },
+  } = await underReview({ shaken: blurry(), smeared: blurry() });
+  const write = jest.spyOn(storage, 'write').mockReturnValueOnce(new Promise(() => {}));
+  await tap('shaken');
+  await waitFor(() => expect(write).toHaveBeenCalled());
+  await tap('smeared');
+  goToBackground();
+  expect((await reviewInProgress(storage))?.sweep.userKeptIds).toEqual(['shaken', 'smeared']);
 });
 
 it('never marks a favorite or a photo that cannot be deleted, and says why', async () => {
@@ -73,7 +85,7 @@ it("deletes a section's proposals, but never the keeper that the user chose", as
   await press('Make keeper');
   await press('Close');
   await tap('tram2');
-  await press('Delete proposed, Near-duplicates');
+  await press('Mark proposed, Near-duplicates');
   expect(shownAs('Kept')).toEqual(['tram3']);
 });
 

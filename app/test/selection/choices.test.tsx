@@ -21,6 +21,15 @@ jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(), selectionAsync: jest.
 const screenReader = (element: ReturnType<typeof dial>, actionName: string) =>
   fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
 
+it('names the long press, and says so where Show groups has nothing to show', async () => {
+  await pickFromAlbum();
+  await longPressAndChoose('photo-0', 'Keep');
+  await typeSize('1');
+  expect(screen.getByText('Touch and hold a photo to keep or cut it.')).toBeTruthy();
+  await press('Show groups', 'switch');
+  expect(screen.getByText('No look-alikes lie behind these photos.')).toBeTruthy();
+});
+
 it('shows the picks in capture order, each with its reason', async () => {
   await pickFromAlbum();
   await press('Best', 'radio');
@@ -107,7 +116,7 @@ it('undoes and redoes each choice in turn, and a turn of the dial as one', async
   ];
   const choices = [
     () => typeSize('4'),
-    () => press('Story', 'radio'),
+    () => press('Whole story', 'radio'),
     () => screenReader(tileOf(BEST_OF_BURST), 'Cut'),
     () => turnDialUntil(() => dialValue() === 8),
     () => fireEvent(screen.getByLabelText('Diversity'), 'valueChange', 0),

@@ -40,7 +40,7 @@ it('carries on from where a cancelled analysis stopped', async () => {
 it('keeps the size, the mix and the pins over a restart, and analyses nothing again', async () => {
   const { platform, restart } = await pickFromAlbum();
   await typeSize('7');
-  await press('Story', 'radio');
+  await press('Whole story', 'radio');
   await longPressAndChoose(BEST_OF_BURST, 'Cut,');
   await longPressAndChoose('photo-0', 'Keep');
   const before = shownIds();
@@ -49,7 +49,7 @@ it('keeps the size, the mix and the pins over a restart, and analyses nothing ag
   await reopenFromHome();
 
   expect([shownIds(), shownIds('Kept'), shownIds('Cut')]).toEqual([before, ['photo-0'], [BEST_OF_BURST]]);
-  expect(screen.getByRole('radio', { name: 'Story', checked: true })).toBeTruthy();
+  expect(screen.getByRole('radio', { name: 'Whole story', checked: true })).toBeTruthy();
   expect(platform.analyzer.analysed).toHaveLength(60);
 });
 

@@ -18,7 +18,7 @@ it('shows a failed save until a retry has stored every change', async () => {
   const { storage } = (await renderApp()).platform;
   await press('Settings');
   const write = jest.spyOn(storage, 'write').mockRejectedValue(new Error('The disk is full.'));
-  await press(/^Story/, 'radio');
+  await press(/^Whole story/, 'radio');
   await press(/^Aggressive/, 'radio');
   expect(await screen.findByText('The disk is full.')).toBeTruthy();
 
@@ -35,7 +35,7 @@ it('stores the last choice, however slow an earlier write is', async () => {
   let finish = () => {};
   const slow = new Promise<void>((resolve) => (finish = resolve));
   jest.spyOn(storage, 'write').mockImplementationOnce((key, text) => slow.then(() => write(key, text)));
-  await press(/^Story/, 'radio');
+  await press(/^Whole story/, 'radio');
   await press(/^Best/, 'radio');
   await act(async () => finish());
   expect((await readSettings(storage)).defaultMix).toBe('best');

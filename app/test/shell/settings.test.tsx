@@ -11,7 +11,7 @@ import { garden, library, openedSelection } from './library';
 it('keeps the defaults over a restart, and starts selections with the default mix', async () => {
   const { platform, restart } = await renderApp(library);
   await press('Settings');
-  await press(/^Story/, 'radio');
+  await press(/^Whole story/, 'radio');
   await press(/^Aggressive/, 'radio');
 
   await restart();

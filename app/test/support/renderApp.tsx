@@ -9,10 +9,10 @@ import { fakePlatform, type FakeOptions, type FakePlatform } from './fakePlatfor
 
 const WINDOWS = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
 
-const foregroundListeners = new Set<(state: AppStateStatus) => void>();
+const stateListeners = new Set<(state: AppStateStatus) => void>();
 jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
-  foregroundListeners.add(listener);
-  return { remove: () => foregroundListeners.delete(listener) };
+  stateListeners.add(listener);
+  return { remove: () => stateListeners.delete(listener) };
 });
 
 interface RenderOptions extends FakeOptions {
@@ -62,5 +62,9 @@ export const currentTitle = () => (navigationRef.getCurrentOptions() as { title?
 
 /** Plays coming back from another app, such as Settings. */
 export async function returnToForeground() {
-  await act(async () => foregroundListeners.forEach((listener) => listener('active')));
+  await act(async () => stateListeners.forEach((listener) => listener('active')));
+}
+
+export function goToBackground() {
+  stateListeners.forEach((listener) => listener('background'));
 }

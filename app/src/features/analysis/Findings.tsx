@@ -6,6 +6,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePhotos } from '../../state/usePhotos';
+import { figure } from '../../ui/figure';
 import { Group } from '../../ui/Group';
 import { Row } from '../../ui/Row';
 import { sizes } from '../../ui/theme';
@@ -47,7 +48,7 @@ export function Findings({ found }: { found: FoundSoFar }): ReactNode {
       <View>
         <Latest ids={found.latestIds} />
         {KINDS.filter(([kind]) => found[kind] > 0).map(([kind, icon]) => (
-          <Row key={kind} icon={icon} label={strings.found[kind]} value={found[kind].toLocaleString('en-US')} />
+          <Row key={kind} icon={icon} label={strings.found[kind]} value={figure(found[kind])} />
         ))}
       </View>
     </Group>

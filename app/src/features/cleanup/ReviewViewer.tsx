@@ -1,8 +1,7 @@
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import { useState, type ReactNode } from 'react';
-import { shortcutsOf } from '../viewer/stageShortcuts';
 import { Viewer } from '../viewer/Viewer';
-import { retraceActions, shownOf } from './actions';
+import { historyOf, shownOf } from './actions';
 import type { Place } from './state/marks';
 import type { Reviewer } from './useReviewer';
 
@@ -19,12 +18,11 @@ export function ReviewViewer({ firstId, places, reviewer, onClose }: ReviewViewe
   const [assetId, setAssetId] = useState(firstId);
   const show = (id: AssetId): void => setAssetId(reviewer.hasPicture(reviewer.places.get(id)!.set) ? id : assetId);
   const shown = shownOf(reviewer.places.get(assetId)!, reviewer);
-  const [undo, redo] = retraceActions(reviewer, show);
   return (
     <Viewer
       ids={ids}
-      shown={{ ...shown, actions: [...shown.actions, undo] }}
-      shortcuts={shortcutsOf([redo])}
+      shown={shown}
+      history={historyOf(reviewer, show)}
       onShow={show}
       onClose={() => onClose(assetId)}
     />

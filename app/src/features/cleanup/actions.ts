@@ -1,14 +1,16 @@
-import { keeperOf, type Verdict } from '@photo-cleaner/core/cleanup/decisions';
+import { keeperIn, proposalsIn } from '@photo-cleaner/core/cleanup/chosenKeepers';
+import type { Verdict } from '@photo-cleaner/core/cleanup/decisions';
 import type { Section } from '@photo-cleaner/core/model/options';
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import type { ReviewItem, ReviewSet } from '@photo-cleaner/core/model/review';
-import { retraceAction } from '../selection/actions';
-import type { Direction } from '../selection/undoSlice';
-import type { Shown, ViewerAction } from '../viewer/types';
+import type { Direction } from '@photo-cleaner/core/work/trail';
+import type { Tool } from '../../ui/tools';
+import type { History } from '../../ui/workspace/history';
+import type { Shown } from '../viewer/types';
 import { isExtra } from './sections';
 import { BADGES, captionOf, standingOf } from './standing';
 import { chooseKeeper, mark, retrace } from './state/choices';
-import { asRanked, type Marks, type Place } from './state/marks';
+import type { Marks, Place } from './state/marks';
 import { strings } from './strings';
 import type { Reviewer } from './useReviewer';
 
@@ -18,17 +20,11 @@ export interface SectionSets {
 }
 
 /** Keep, then Delete. One that would change nothing is disabled. */
-export type Verdicts = readonly [ViewerAction, ViewerAction];
+export type Verdicts = readonly [Tool, Tool];
 
 const EFFECTS = { keep: { from: 'marked', to: 'kept' }, delete: { from: 'kept', to: 'marked' } } as const;
 
 const everyPhoto = (set: ReviewSet): readonly ReviewItem[] => set.items;
-
-/** The set's proposals, but for one that has become its keeper. */
-export function proposalsOf(set: ReviewSet, marks: Marks): ReviewItem[] {
-  const keeper = set.isAlone ? undefined : keeperOf(asRanked(set, marks), marks.marked);
-  return set.items.filter((item) => item.proposal && item !== keeper);
-}
 
 /** The photo that a set opens on, so that a proposal is seen beside its keeper. */
 export function leadOf({ items }: ReviewSet): AssetId {
@@ -40,7 +36,7 @@ function verdictOn(
   itemsOf: (set: ReviewSet) => readonly ReviewItem[],
   verdict: Verdict,
   reviewer: Reviewer,
-): Omit<ViewerAction, 'label'> {
+): Omit<Tool, 'label'> {
   const { from, to } = EFFECTS[verdict];
   const changes = (item: ReviewItem): boolean => standingOf(item, reviewer) === from;
   return {
@@ -82,8 +78,8 @@ export function sectionVerdicts({ section, sets }: SectionSets, reviewer: Review
   const deletion = isExtra(section)
     ? { ...verdictOn(sets, everyPhoto, 'delete', reviewer), label: strings.deleteAll }
     : {
-        ...verdictOn(setsWithKeeps(section, reviewer), (set) => proposalsOf(set, reviewer), 'delete', reviewer),
-        label: strings.deleteProposed,
+        ...verdictOn(setsWithKeeps(section, reviewer), (set) => proposalsIn(set, reviewer), 'delete', reviewer),
+        label: strings.markProposed,
       };
   return [
     { ...verdictOn(sets, everyPhoto, 'keep', reviewer), label: strings.keepAll, keys: ['Shift+a'] },
@@ -91,10 +87,9 @@ export function sectionVerdicts({ section, sets }: SectionSets, reviewer: Review
   ];
 }
 
-/** Undo and Redo. Each goes to the photo where the choice was made, so that the user sees what came back. */
-export function retraceActions(reviewer: Reviewer, show: (id: AssetId) => void): [ViewerAction, ViewerAction] {
-  const { trail, places, dispatch } = reviewer;
-  const history = {
+/** Each step goes to the photo where the choice was made, so that the user sees what came back. */
+export function historyOf({ trail, places, dispatch }: Reviewer, show: (id: AssetId) => void): History {
+  return {
     can: { undo: trail.undo.length > 0, redo: trail.redo.length > 0 },
     retrace(direction: Direction): void {
       const step = trail[direction].at(-1);
@@ -102,7 +97,6 @@ export function retraceActions(reviewer: Reviewer, show: (id: AssetId) => void):
       if (step && places.has(step.at)) show(step.at);
     },
   };
-  return [retraceAction('undo', history), retraceAction('redo', history)];
 }
 
 /** A photo of the review, in the terms of the viewer and the preview. */
@@ -115,7 +109,7 @@ export function shownOf(place: Place, reviewer: Reviewer): Shown {
       badge: BADGES[standingOf(item, reviewer)],
       caption: captionOf({ set, item }, reviewer),
     })),
-    keeperId: keeperOf(asRanked(set, reviewer), reviewer.marked)?.assetId,
+    keeperId: keeperIn(set, reviewer)?.assetId,
     onMakeKeeper: (id) => reviewer.dispatch(chooseKeeper(reviewer.places.get(id)!)),
     actions: photoVerdicts(place, reviewer).filter(({ isDisabled }) => !isDisabled),
     strictness: reviewer.sweep.strictness,

@@ -2,10 +2,9 @@ import type { ReviewTotals } from '@photo-cleaner/core/cleanup/reviewSummary';
 import { bytesText, countText } from '@photo-cleaner/core/model/amounts';
 import type { Category, Scope } from '@photo-cleaner/core/model/options';
 import type { Removal } from '@photo-cleaner/core/model/sweep';
+import { figure } from '../../ui/figure';
 
 export const RECOVERY_DAYS = 30;
-
-const figure = (count: number): string => count.toLocaleString('en-US');
 
 function itemsText(count: number, videos: number): string {
   const parts = [
@@ -94,7 +93,7 @@ export const strings = {
   deleteThis: 'Delete this',
   keepAll: 'Keep all',
   deleteAll: 'Delete all',
-  deleteProposed: 'Delete proposed',
+  markProposed: 'Mark proposed',
   view: 'View',
   compare: 'Compare',
   continue: 'Continue',
@@ -117,6 +116,7 @@ export const strings = {
     title: 'Set by set',
     position: (index: number, count: number) => `Set ${figure(index + 1)} of ${figure(count)}`,
     hint: 'Swipe left to delete, right to keep',
+    promise: 'Nothing is deleted until you confirm.',
     accept: (count: number) => `Delete ${figure(count)}`,
     finished: 'That was the last set',
   },

@@ -9,7 +9,7 @@ import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { deleteSelection, renameSelection } from '../selection/selectionsSlice';
+import { amendSelection, deleteSelection } from '../selection/selectionsSlice';
 import { strings } from './strings';
 
 export type Step = 'menu' | 'rename' | 'delete';
@@ -31,7 +31,7 @@ export function SelectionOptions({ selection, step, isOpen, onStep, onClose }: S
 
   function rename(): void {
     if (!name) return;
-    dispatch(renameSelection({ id: selection.id, name }));
+    dispatch(amendSelection(selection.id, { name }));
     onClose();
   }
 

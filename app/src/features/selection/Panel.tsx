@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../ui/announce';
 import { Banner } from '../../ui/Banner';
 import { space, themedStyles } from '../../ui/theme';
+import { useWorkspaceLayout } from '../../ui/workspace/useWorkspaceLayout';
 import { OutputBar } from './output/OutputBar';
 import type { Outputs } from './output/useOutputs';
 import { strings } from './strings';
 import type { Editor } from './useEditor';
-import { useWorkspaceLayout } from './useWorkspaceLayout';
 
 interface PanelProps {
   editor: Editor;

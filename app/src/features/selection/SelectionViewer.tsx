@@ -1,8 +1,7 @@
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import { useState, type ReactNode } from 'react';
-import { shortcutsOf } from '../viewer/stageShortcuts';
 import { Viewer } from '../viewer/Viewer';
-import { retraceAction, shownOf } from './actions';
+import { shownOf } from './actions';
 import { isPhoto, type GridItem } from './grid/gridItems';
 import type { Editor } from './useEditor';
 
@@ -23,12 +22,6 @@ export function SelectionViewer({ firstId, items, editor, onClose }: SelectionVi
 
   const shown = shownOf(assetId, editor);
   return (
-    <Viewer
-      ids={ids}
-      shown={{ ...shown, actions: [...shown.actions, retraceAction('undo', editor.history)] }}
-      shortcuts={shortcutsOf([retraceAction('redo', editor.history)])}
-      onShow={setWantedId}
-      onClose={() => onClose(assetId)}
-    />
+    <Viewer ids={ids} shown={shown} history={editor.history} onShow={setWantedId} onClose={() => onClose(assetId)} />
   );
 }

@@ -5,6 +5,7 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { figure } from '../../ui/figure';
 import { LARGEST_TEXT_SCALE, Text } from '../../ui/Text';
 import { motion, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -44,7 +45,7 @@ const ChapterBar = memo(function ChapterBar({ day, where, picks, height }: Chapt
       <View style={styles.gauge}>
         <Animated.View style={[styles.level, picks === 0 && styles.empty, level]} />
         <Text variant="caption" color={picks > 0 ? 'accent' : 'secondary'} isStrong style={[styles.line, styles.count]}>
-          {strings.figure(picks)}
+          {figure(picks)}
         </Text>
       </View>
     </>

@@ -7,14 +7,16 @@ import { StyleSheet, View } from 'react-native';
 import { useShortcuts } from '../../ui/keyboard/useShortcuts';
 import { Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
+import { HeaderButtons } from '../../ui/workspace/HeaderButtons';
+import { useWorkspaceLayout } from '../../ui/workspace/useWorkspaceLayout';
 import { PreviewPane } from '../viewer/PreviewPane';
 import { shownOf } from './actions';
 import { Controls } from './controls/Controls';
 import { Grid } from './grid/Grid';
+import { Hint } from './grid/Hint';
 import type { Target } from './grid/useCursor';
 import { useGrid } from './grid/useGrid';
 import { ViewChips } from './grid/ViewChips';
-import { HeaderButtons } from './HeaderButtons';
 import { useOutputs } from './output/useOutputs';
 import { Overlays, type Overlay } from './Overlays';
 import { Panel } from './Panel';
@@ -22,7 +24,6 @@ import { selectionShortcuts } from './selectionShortcuts';
 import { Timeline } from './Timeline';
 import { useEditor } from './useEditor';
 import { useStory } from './useStory';
-import { useWorkspaceLayout } from './useWorkspaceLayout';
 
 interface WorkspaceProps {
   selection: Selection;
@@ -79,6 +80,7 @@ export function Workspace({ selection, picker, notes, footer }: WorkspaceProps):
       {controlsAt === 'above' && timeline}
       {notes}
       <ViewChips view={grid.view} othersCount={editor.total - editor.chosen.size} />
+      <Hint grid={grid} />
     </>
   );
   const headerRight = useMemo(

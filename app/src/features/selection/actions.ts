@@ -1,13 +1,11 @@
 import { photosIn } from '@photo-cleaner/core/model/lookAlikes';
 import type { AssetId } from '@photo-cleaner/core/model/photo';
-import Redo2 from 'lucide-react-native/icons/redo-2';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { Frame, Shown, ViewerAction } from '../viewer/types';
+import type { Tool } from '../../ui/tools';
+import type { Frame, Shown } from '../viewer/types';
 import { BADGES, reasonFor, standingOf, type Standing } from './standing';
 import { strings } from './strings';
-import type { Direction } from './undoSlice';
-import type { Editor, History } from './useEditor';
+import type { Editor } from './useEditor';
 
 const PINS = [
   { kind: 'keep', icon: BADGES.kept.icon, keys: ['k'], leadsTo: ['kept'] },
@@ -15,9 +13,7 @@ const PINS = [
   { kind: 'reset', icon: RotateCcw, keys: ['r'], leadsTo: ['chosen', 'leftOut'] },
 ] as const;
 
-const RETRACES = { undo: { icon: Undo2, keys: ['$mod+z'] }, redo: { icon: Redo2, keys: ['$mod+Shift+z'] } };
-
-export type PinAction = ViewerAction & { kind: (typeof PINS)[number]['kind'] };
+export type PinAction = Tool & { kind: (typeof PINS)[number]['kind'] };
 
 /** Keep, Cut and Reset. The one that would change nothing is disabled. */
 export function pinActions(assetId: AssetId, standing: Standing, edit: Editor['edit']): PinAction[] {
@@ -29,15 +25,6 @@ export function pinActions(assetId: AssetId, standing: Standing, edit: Editor['e
     isDisabled: leadsTo.some((outcome) => outcome === standing),
     onPress: () => edit({ kind, assetId }),
   }));
-}
-
-export function retraceAction(direction: Direction, history: History): ViewerAction {
-  return {
-    ...RETRACES[direction],
-    label: strings[direction],
-    isDisabled: !history.can[direction],
-    onPress: () => history.retrace(direction),
-  };
 }
 
 /** A burst can hold thousands, so a frame's words are worked out only when it is on screen. */

@@ -1,10 +1,12 @@
 import { MIXES } from '@photo-cleaner/core/model/options';
 import type { Shortcut } from '../../ui/keyboard/useShortcuts';
+import { MIX_OPTIONS } from '../../ui/options';
 import { strings as common } from '../../ui/strings';
-import { shortcutsOf } from '../viewer/stageShortcuts';
+import { shortcutsOf } from '../../ui/tools';
+import { undoAndRedo } from '../../ui/workspace/history';
+import { moveShortcuts } from '../../ui/workspace/moves';
 import { strings as viewerStrings } from '../viewer/strings';
-import { pinActions, retraceAction } from './actions';
-import { MOVES } from './grid/useCursor';
+import { pinActions } from './actions';
 import type { GridControl } from './grid/useGrid';
 import type { Outputs } from './output/useOutputs';
 import type { Overlay } from './Overlays';
@@ -34,15 +36,15 @@ export function selectionShortcuts(
     { keys: ['Shift+s'], label: strings.share.action, run: outputs.share.run },
   ];
   return [
-    ...MOVES.map((move) => ({ keys: [`Arrow${move}`], label: strings.moves[move], run: () => grid.move(move) })),
+    ...moveShortcuts(grid.move),
     ...onPhoto,
-    ...shortcutsOf([retraceAction('undo', history), retraceAction('redo', history)]),
+    ...shortcutsOf(undoAndRedo(history)),
     { keys: ['='], label: strings.size.more, run: () => edit({ kind: 'size', size: size + 1 }) },
     { keys: ['-'], label: strings.size.fewer, run: () => edit({ kind: 'size', size: size - 1 }) },
     { keys: ['t'], label: strings.size.type, run: () => open({ kind: 'size', digits: '' }) },
     ...MIXES.map((mix, index) => ({
       keys: [String(index + 1)],
-      label: strings.mixShortcut(strings.mixes[mix]),
+      label: strings.mixShortcut(MIX_OPTIONS[mix].label),
       run: () => edit({ kind: 'mix', mix }),
     })),
     { keys: ['n'], label: strings.views.others, run: () => grid.view.toggle('others') },

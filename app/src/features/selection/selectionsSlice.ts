@@ -94,10 +94,6 @@ export function amendSelection(id: string, fields: Partial<Pick<Selection, 'name
   };
 }
 
-export function renameSelection({ id, name }: Pick<Selection, 'id' | 'name'>): AppThunk {
-  return amendSelection(id, { name });
-}
-
 export function deleteSelection(id: string): AppThunk {
   return (dispatch) => {
     dispatch(deleted(id));

@@ -1,20 +1,16 @@
 import { countText } from '@photo-cleaner/core/model/amounts';
-import type { Mix } from '@photo-cleaner/core/model/options';
 import type { SIZE_STOPS } from '@photo-cleaner/core/selection/opening';
+import { figure } from '../../ui/figure';
 
 const photos = (count: number): string => countText(count, 'photo');
-const FIGURES = new Intl.NumberFormat('en-US');
-const figure = (count: number): string => FIGURES.format(count);
 
 export const strings = {
   title: 'Pick the best',
   photos,
-  figure,
   emptyAdvice: 'Choose another album, trip or range of dates.',
   gone: 'This selection is gone.',
   goBack: 'Go back',
-  undo: 'Undo',
-  redo: 'Redo',
+
   size: {
     label: 'Number of photos',
     outOf: (total: number) => `of ${figure(total)}`,
@@ -30,11 +26,15 @@ export const strings = {
     stop: (size: number, name: string) => `${size} ${name} size`,
   },
   mix: 'Mix',
-  mixes: { best: 'Best', balanced: 'Balanced', story: 'Story' } satisfies Record<Mix, string>,
   mixShortcut: (name: string) => `${name} mix`,
   diversity: 'Diversity',
   diversityUnset: 'Not set',
   views: { others: 'Not chosen', groups: 'Show groups', sections: 'By day' },
+  hint: {
+    phone: 'Touch and hold a photo to keep or cut it.',
+    computer: 'Hold or right-click a photo to keep or cut it.',
+  },
+  noGroups: 'No look-alikes lie behind these photos.',
   allChosen: 'Every photo is chosen.',
   timeline: {
     label: 'Days and places',
@@ -51,7 +51,7 @@ export const strings = {
   },
   view: 'View full screen',
   compare: (count: number) => `Compare with ${countText(count, 'look-alike')}`,
-  moves: { Left: 'Previous photo', Right: 'Next photo', Up: 'Photo above', Down: 'Photo below' },
+
   notes: {
     raised: (size: number) => `The size is now ${figure(size)}, to hold every photo that you kept.`,
     dropped: (count: number) =>

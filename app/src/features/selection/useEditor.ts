@@ -4,7 +4,8 @@ import type { Edit } from '@photo-cleaner/core/selection/edits';
 import type { Picker } from '@photo-cleaner/core/selection/picker';
 import { useCallback, useMemo, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { applyEdit, retrace, selectTrail, type Direction } from './undoSlice';
+import type { History } from '../../ui/workspace/history';
+import { applyEdit, retrace, selectTrail } from './undoSlice';
 
 /** A selection as it stands, with what it picks from. */
 export interface Picks {
@@ -12,11 +13,6 @@ export interface Picks {
   picker: Picker;
   /** In capture order, without the photos that are out of reach. */
   chosen: ReadonlySet<AssetId>;
-}
-
-export interface History {
-  can: Record<Direction, boolean>;
-  retrace: (direction: Direction) => void;
 }
 
 export interface Editor extends Picks {

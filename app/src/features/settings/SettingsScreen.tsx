@@ -7,6 +7,7 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { changeSetting, selectSettings } from '../../state/settingsSlice';
 import { Group } from '../../ui/Group';
+import { MIX_OPTIONS, STRICTNESS_OPTIONS } from '../../ui/options';
 import { ChoiceRow, Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { ProStatus } from '../upgrade/ProStatus';
@@ -24,7 +25,7 @@ export function SettingsScreen(): ReactNode {
         {MIXES.map((mix) => (
           <ChoiceRow
             key={mix}
-            {...strings.mixes[mix]}
+            {...MIX_OPTIONS[mix]}
             isChosen={mix === defaultMix}
             onPress={() => dispatch(changeSetting('defaultMix', mix))}
           />
@@ -34,7 +35,7 @@ export function SettingsScreen(): ReactNode {
         {STRICTNESSES.map((strictness) => (
           <ChoiceRow
             key={strictness}
-            {...strings.strictnesses[strictness]}
+            {...STRICTNESS_OPTIONS[strictness]}
             isChosen={strictness === defaultStrictness}
             onPress={() => dispatch(changeSetting('defaultStrictness', strictness))}
           />

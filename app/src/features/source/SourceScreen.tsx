@@ -10,6 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectLibrary } from '../../state/library';
 import { useListingWork } from '../../state/useListingWork';
 import { Button } from '../../ui/Button';
+import { ONWARD_KEYS, useShortcuts } from '../../ui/keyboard/useShortcuts';
 import { Column } from '../../ui/Page';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -42,6 +43,7 @@ function SourceTabs({ offers, span }: { offers: Offers; span: Days }): ReactNode
   function next(): void {
     if (source) navigation.navigate('Selection', { selectionId: dispatch(startSelection(source)) });
   }
+  useShortcuts([{ keys: ONWARD_KEYS, label: strings.next, run: next }]);
 
   return (
     <Screen
@@ -54,7 +56,7 @@ function SourceTabs({ offers, span }: { offers: Offers; span: Days }): ReactNode
           kind="tabs"
           label={strings.tabsLabel}
           options={TABS}
-          labels={strings.tabs}
+          labelOf={(option) => strings.tabs[option]}
           value={tab}
           onChange={setTab}
         />

@@ -8,9 +8,9 @@ import { usePhotos } from '../../state/usePhotos';
 import { Icon } from '../../ui/Icon';
 import { radius, space, themedStyles } from '../../ui/theme';
 import { Thumbnail } from '../../ui/Thumbnail';
+import { ToolButton } from '../../ui/ToolButton';
 import { Touchable } from '../../ui/Touchable';
 import { strings } from './strings';
-import { ToolButton } from './ToolButton';
 import type { Frame } from './types';
 import type { StageControl } from './useStage';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/Banner';
 import { space } from '../../ui/theme';
+import { useSize } from '../../ui/useSize';
 import type { Swipe } from './usePaneGestures';
-import { useSize } from './useSize';
 import type { FrameProps } from './useStage';
 import { ZoomablePhoto } from './ZoomablePhoto';
 

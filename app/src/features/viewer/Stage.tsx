@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes } from '../../ui/theme';
+import { useSize } from '../../ui/useSize';
 import { Caption, CAPTION_HEIGHT } from './Caption';
 import { FACE_STRIP_HEIGHT, FaceStrip } from './FaceStrip';
 import { Filmstrip } from './Filmstrip';
 import { Pane } from './Pane';
 import type { Swipe } from './usePaneGestures';
-import { useSize } from './useSize';
 import type { StageControl } from './useStage';
 import { isStackedLarger } from './zoomGeometry';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../ui/theme';
-import { ToolButton } from './ToolButton';
-import type { ViewerAction } from './types';
+import { ToolButton } from '../../ui/ToolButton';
+import type { Tool } from '../../ui/tools';
 
 /** A button that gives way to its opposite keeps the focus, since they are keyed by place. */
-export function Tools({ actions }: { actions: readonly ViewerAction[] }): ReactNode {
+export function Tools({ actions }: { actions: readonly Tool[] }): ReactNode {
   return (
     <View style={styles.tools}>
       {actions.map((action, place) => (

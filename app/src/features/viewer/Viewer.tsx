@@ -1,26 +1,24 @@
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import { dayText, localDay } from '@photo-cleaner/core/model/time';
-import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../platform/PlatformContext';
 import { usePhotos } from '../../state/usePhotos';
 import { useAnnouncement } from '../../ui/announce';
 import { IconButton } from '../../ui/Button';
 import { ShortcutsSheet } from '../../ui/keyboard/ShortcutsSheet';
 import { useShortcuts, type Shortcut } from '../../ui/keyboard/useShortcuts';
-import { Overlay } from '../../ui/Overlay';
 import { strings as common } from '../../ui/strings';
-import { Text } from '../../ui/Text';
-import { space, themedStyles, ThemeProvider } from '../../ui/theme';
+import { space } from '../../ui/theme';
+import { shortcutsOf } from '../../ui/tools';
 import { useIsWide } from '../../ui/useLayout';
+import { undoAndRedo, type History } from '../../ui/workspace/history';
+import { Darkroom, DarkroomBar } from './Darkroom';
 import { Stage } from './Stage';
 import { stageShortcuts } from './stageShortcuts';
 import { strings } from './strings';
@@ -35,8 +33,7 @@ interface ViewerProps {
   shown: Shown;
   onShow: (id: AssetId) => void;
   onClose: () => void;
-  /** Keys that have no button among the actions. */
-  shortcuts?: readonly Shortcut[];
+  history: History;
 }
 
 function positionIn(ids: readonly AssetId[], { assetId, frames }: Shown): number {
@@ -50,7 +47,6 @@ function positionIn(ids: readonly AssetId[], { assetId, frames }: Shown): number
 
 /** Loads photos unseen, so that a step to one shows it at once. */
 function Upcoming({ ids }: { ids: readonly AssetId[] }): ReactNode {
-  const styles = useStyles();
   const { PhotoImage } = usePlatform();
   return usePhotos(ids).map(({ assetId, modifiedAt }) => (
     <PhotoImage
@@ -64,11 +60,10 @@ function Upcoming({ ids }: { ids: readonly AssetId[] }): ReactNode {
   ));
 }
 
-function Darkroom({ ids, shown, onShow, onClose, shortcuts: extra = [] }: ViewerProps): ReactNode {
-  const styles = useStyles();
-  const { top, right, bottom, left } = useSafeAreaInsets();
+function Walk({ ids, shown, history, onShow, onClose }: ViewerProps): ReactNode {
   const isWide = useIsWide();
-  const stage = useStage(shown, onShow);
+  const [undo, redo] = undoAndRedo(history);
+  const stage = useStage({ ...shown, actions: [...shown.actions, undo] }, onShow);
   const [isListingKeys, setIsListingKeys] = useState(false);
 
   const index = positionIn(ids, shown);
@@ -80,7 +75,7 @@ function Darkroom({ ids, shown, onShow, onClose, shortcuts: extra = [] }: Viewer
     { keys: ['ArrowLeft'], label: strings.previous, run: () => step(-1) },
     { keys: ['ArrowRight'], label: strings.next, run: () => step(1) },
     ...stageShortcuts(stage),
-    ...extra,
+    ...shortcutsOf([redo]),
     { keys: ['Shift+?'], label: common.shortcuts, run: () => setIsListingKeys(true) },
   ];
   useShortcuts(shortcuts);
@@ -88,23 +83,17 @@ function Darkroom({ ids, shown, onShow, onClose, shortcuts: extra = [] }: Viewer
   const details = stage.staged.find((frame) => frame.assetId === shown.assetId)?.details;
   const photo = details?.status === 'done' ? details.value.photo : null;
   return (
-    <View style={[styles.room, { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}>
-      <StatusBar style="light" />
+    <>
       <Upcoming ids={ids.slice(index + 1, index + 3)} />
-      <View style={styles.bar}>
-        <IconButton icon={X} label={common.close} onPress={onClose} />
-        <View style={styles.title}>
-          <Text role="status" variant="headline">
-            {position}
-          </Text>
-          <Text variant="caption" color="secondary" numberOfLines={1}>
-            {photo ? `${dayText(localDay(photo))} · ${photo.fileName}` : '\u00A0'}
-          </Text>
-        </View>
+      <DarkroomBar
+        title={position}
+        detail={photo ? `${dayText(localDay(photo))} · ${photo.fileName}` : '\u00A0'}
+        onClose={onClose}
+      >
         <IconButton icon={ZoomOut} label={strings.zoomOut} onPress={stage.zoom.zoomOut} />
         <IconButton icon={ZoomIn} label={strings.zoomIn} onPress={stage.zoom.zoomIn} />
         {isWide && <IconButton icon={Keyboard} label={common.shortcuts} onPress={() => setIsListingKeys(true)} />}
-      </View>
+      </DarkroomBar>
       <Stage stage={stage} onSwipe={(swipe) => (swipe === 'down' ? onClose() : step(swipe === 'next' ? 1 : -1))} />
       <View style={styles.bar}>
         <IconButton icon={ChevronLeft} label={strings.previous} isDisabled={index === 0} onPress={() => step(-1)} />
@@ -121,23 +110,19 @@ function Darkroom({ ids, shown, onShow, onClose, shortcuts: extra = [] }: Viewer
         isOpen={isListingKeys}
         onClose={() => setIsListingKeys(false)}
       />
-    </View>
+    </>
   );
 }
 
-/** Covers the screen for as long as it is rendered. It is dark in either appearance, as photos are judged best so. */
 export function Viewer(props: ViewerProps): ReactNode {
   return (
-    <ThemeProvider scheme="dark">
-      <Overlay title={strings.viewer} isOpen onClose={props.onClose}>
-        <Darkroom {...props} />
-      </Overlay>
-    </ThemeProvider>
+    <Darkroom title={strings.viewer} onClose={props.onClose}>
+      <Walk {...props} />
+    </Darkroom>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  room: { flex: 1, backgroundColor: colors.photoGround },
+const styles = StyleSheet.create({
   bar: {
     minHeight: 52,
     flexDirection: 'row',
@@ -146,5 +131,4 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.xs,
   },
   unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
-  title: { flex: 1, paddingHorizontal: space.xs },
-}));
+});

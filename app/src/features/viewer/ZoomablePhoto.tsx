@@ -5,10 +5,11 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { usePlatform } from '../../platform/PlatformContext';
-import { usePaneGestures, type PaneEvents } from './usePaneGestures';
+import type { Size } from '../../ui/useSize';
 import { useBrowserInput } from './useBrowserInput';
+import { usePaneGestures, type PaneEvents } from './usePaneGestures';
 import type { ZoomControl } from './useZoom';
-import { bounded, fitIn, magnifiedAt, type Size } from './zoomGeometry';
+import { bounded, fitIn, magnifiedAt } from './zoomGeometry';
 
 /** Pixels along the longer side, of the rendering that shows at once and of the one for a zoomed photo. */
 export const RENDERINGS = { quick: 512, detailed: 4096 };

@@ -1,6 +1,6 @@
 import type { Shortcut } from '../../ui/keyboard/useShortcuts';
+import { shortcutsOf } from '../../ui/tools';
 import { strings } from './strings';
-import type { ViewerAction } from './types';
 import type { StageControl } from './useStage';
 import { WHOLE } from './zoomGeometry';
 
@@ -10,12 +10,6 @@ const DIRECTIONS = [
   { name: 'Up', x: 0, y: -1 },
   { name: 'Down', x: 0, y: 1 },
 ] as const;
-
-export function shortcutsOf(actions: readonly ViewerAction[]): Shortcut[] {
-  return actions.flatMap(({ keys, label, isDisabled, onPress }) =>
-    keys?.length ? [{ keys, label, run: () => isDisabled || onPress() }] : [],
-  );
-}
 
 export function stageShortcuts({ actions, stepFrame, toggleComparing, zoom }: StageControl): Shortcut[] {
   return [

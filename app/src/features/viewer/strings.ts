@@ -1,10 +1,9 @@
-import { countText } from '@photo-cleaner/core/model/amounts';
+import { figure } from '../../ui/figure';
 
 export const strings = {
   viewer: 'Photo viewer',
   preview: 'Preview',
-  position: (index: number, count: number) =>
-    `${(index + 1).toLocaleString('en-US')} of ${count.toLocaleString('en-US')}`,
+  position: (index: number, count: number) => `${figure(index + 1)} of ${figure(count)}`,
   frames: 'Frames of the set',
   frame: (index: number) => `Frame ${index + 1}`,
   previous: 'Previous photo',
@@ -25,11 +24,4 @@ export const strings = {
   eyesClosed: 'Eyes closed',
   zoomToFace: 'Zooms to this face',
   gone: 'This photo is no longer in your library.',
-  unjudged: {
-    title: 'Not judged',
-    skipped: (count: number) => `${countText(count, 'photo')} skipped`,
-    cloudOnly: (count: number) => `${countText(count, 'photo')} only in the cloud`,
-    cloudCause: 'Only a small preview is on this device, too small to judge for sharpness or eyes.',
-    unnamed: 'Photo in the cloud',
-  },
 } as const;

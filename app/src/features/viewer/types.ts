@@ -1,20 +1,12 @@
 import type { Strictness } from '@photo-cleaner/core/model/options';
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import type { BadgeProps } from '../../ui/Badge';
-import type { Action } from '../../ui/Button';
-import type { Glyph } from '../../ui/Icon';
+import type { Tool } from '../../ui/tools';
 
 export interface Frame {
   assetId: AssetId;
   caption?: string | null;
   badge?: Omit<BadgeProps, 'style'> | null;
-}
-
-export interface ViewerAction extends Action {
-  icon: Glyph;
-  /** They answer in the full-screen viewer. Beside a preview pane, the keys are the screen's. */
-  keys?: readonly string[];
-  isDisabled?: boolean;
 }
 
 /** The photo on show. */
@@ -25,7 +17,7 @@ export interface Shown {
   /** The frame that the others are compared with. */
   keeperId?: AssetId | null;
   onMakeKeeper?: (id: AssetId) => void;
-  actions: readonly ViewerAction[];
+  actions: readonly Tool[];
   /** Decides which eyes are marked as closed. */
   strictness?: Strictness;
 }

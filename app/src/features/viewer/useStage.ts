@@ -1,9 +1,10 @@
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import Crown from 'lucide-react-native/icons/crown';
 import { useState } from 'react';
+import type { Tool } from '../../ui/tools';
 import type { Load } from '../../ui/useLoad';
 import { strings } from './strings';
-import type { Frame, Shown, ViewerAction } from './types';
+import type { Frame, Shown } from './types';
 import { useDetails, type Details } from './useDetails';
 import { useZoom, type ZoomControl } from './useZoom';
 
@@ -21,7 +22,7 @@ export interface StageControl {
   toggleComparing: () => void;
   stepFrame: (by: number) => void;
   zoom: ZoomControl;
-  actions: readonly ViewerAction[];
+  actions: readonly Tool[];
 }
 
 export interface FrameProps {
@@ -44,7 +45,7 @@ export function useStage(shown: Shown, show: (id: AssetId) => void): StageContro
   const stagedIds = isComparing ? [standardId, rivalId] : [assetId];
   const details = [useDetails(stagedIds[0]), useDetails(stagedIds[1])];
 
-  const makeKeeper: ViewerAction = {
+  const makeKeeper: Tool = {
     label: strings.makeKeeper,
     icon: Crown,
     keys: ['m'],

@@ -1,9 +1,5 @@
 import type { Box } from '@photo-cleaner/core/model/analysis';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../../ui/useSize';
 
 export interface Point {
   x: number;

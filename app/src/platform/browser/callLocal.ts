@@ -3,6 +3,8 @@ import type { Frame, LocalApi, Update } from '@photo-cleaner/core/localApi';
 import { pacer } from '@photo-cleaner/core/work/slices';
 
 const LOST = 'Lost contact with photo-cleaner. Check that it is still running in your terminal.';
+/** A browser lets requests outlive their page up to 64 KiB in all, and two may be under way. */
+const KEEPALIVE_BYTES = 32_000;
 
 /** Rejects with a sentence for the user, unless the local process answers and agrees. */
 export async function fetchLocal(address: string, init?: RequestInit): Promise<Response> {
@@ -24,7 +26,9 @@ export async function callLocal<Name extends keyof LocalApi>(
   values: Parameters<LocalApi[Name]>,
   onUpdate?: (update: Update) => void,
 ): Promise<Awaited<ReturnType<LocalApi[Name]>>> {
-  const response = await fetchLocal(`/api/${name}`, { method: 'POST', body: encode(values).slice() });
+  const body = encode(values).slice();
+  const keepalive = name === 'writeStored' && document.hidden && body.length < KEEPALIVE_BYTES;
+  const response = await fetchLocal(`/api/${name}`, { method: 'POST', body, keepalive });
   const pace = pacer();
   let last: Frame | undefined;
   for await (last of framesOf(response)) {

@@ -6,9 +6,9 @@ const PRESSED_BY_KEY = 'button, a, [role=radio], [role=tab], [role=switch], [rol
 
 function belongsToFocusedControl({ target, key }: KeyboardEvent): boolean {
   if (!(target instanceof Element)) return false;
-  if (target.matches('input, textarea')) return true;
+  if (target.matches('input:not([type=range]), textarea')) return true;
   if (key === 'Enter' || key === ' ') return target.matches(PRESSED_BY_KEY);
-  return key.startsWith('Arrow') && target.matches('[role=slider]');
+  return key.startsWith('Arrow') && target.matches('[role=slider], [type=range]');
 }
 
 /** `onKey` says whether it used the key. Returns how to stop. */

@@ -7,7 +7,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../ui/Badge';
 import { PhotoTile } from '../../../ui/PhotoTile';
-import { centredColumn, sizes } from '../../../ui/theme';
+import { centredColumn, sizes, space } from '../../../ui/theme';
 import { useHasLargeText, useIsWide } from '../../../ui/useLayout';
 import { ReviewViewer } from '../ReviewViewer';
 import { captionOf } from '../standing';
@@ -56,7 +56,7 @@ export function GoingGrid({ marks, header, isDeleting }: GoingGridProps): ReactN
         disabled={isDeleting}
         onPress={() => setViewedId(item.assetId)}
       >
-        {warning && <Badge icon={TriangleAlert} label={warning} tone="danger" />}
+        {warning && <Badge icon={TriangleAlert} label={warning} tone="danger" style={styles.warning} />}
       </PhotoTile>
     );
   }
@@ -89,4 +89,5 @@ export function GoingGrid({ marks, header, isDeleting }: GoingGridProps): ReactN
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: sizes.gridGap, paddingBottom: sizes.gridGap },
   cell: { flex: 1 },
+  warning: { margin: space.xs },
 });

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '../../../ui/theme';
-import { useWorkspaceLayout } from '../../selection/useWorkspaceLayout';
+import { useWorkspaceLayout } from '../../../ui/workspace/useWorkspaceLayout';
 import { DiscardButton } from '../DiscardButton';
 import { captionOf, standingOf } from '../standing';
 import type { Place } from '../state/marks';

@@ -7,7 +7,7 @@ import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
-import { UnjudgedNote } from '../../viewer/UnjudgedNote';
+import { UnjudgedNote } from '../../analysis/UnjudgedNote';
 import type { Marks } from '../state/marks';
 import { strings } from '../strings';
 import { SpaceBar } from './SpaceBar';

@@ -1,22 +1,15 @@
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import type { ReviewSet } from '@photo-cleaner/core/model/review';
-import { StatusBar } from 'expo-status-bar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../../ui/announce';
 import { IconButton } from '../../../ui/Button';
-import { useShortcuts } from '../../../ui/keyboard/useShortcuts';
-import { Overlay } from '../../../ui/Overlay';
-import { Page } from '../../../ui/Page';
+import { ONWARD_KEYS, useShortcuts } from '../../../ui/keyboard/useShortcuts';
 import { EmptyState } from '../../../ui/States';
-import { strings as common } from '../../../ui/strings';
-import { Text } from '../../../ui/Text';
-import { space, ThemeProvider } from '../../../ui/theme';
-import { shortcutsOf } from '../../viewer/stageShortcuts';
-import { leadOf, retraceActions } from '../actions';
+import { shortcutsOf } from '../../../ui/tools';
+import { undoAndRedo } from '../../../ui/workspace/history';
+import { Darkroom, DarkroomBar } from '../../viewer/Darkroom';
+import { historyOf, leadOf } from '../actions';
 import { strings } from '../strings';
 import type { Reviewer } from '../useReviewer';
 import { SwipedSet } from './SwipedSet';
@@ -40,7 +33,6 @@ interface DeckProps extends Pick<SwipeModeProps, 'sets' | 'reviewer' | 'onContin
 }
 
 function Deck({ sets, reviewer, assetId, onShow, onClose, onContinue }: DeckProps): ReactNode {
-  const { top } = useSafeAreaInsets();
   const { places, totals } = reviewer;
   const place = assetId === null ? undefined : places.get(assetId);
   const index = place ? sets.indexOf(place.set) : sets.length;
@@ -49,29 +41,17 @@ function Deck({ sets, reviewer, assetId, onShow, onClose, onContinue }: DeckProp
   useAnnouncement(place ? position : words.finished);
 
   const showRetraced = (id: AssetId): void => onShow(sets.includes(places.get(id)!.set) ? id : assetId);
-  const retraces = retraceActions(reviewer, showRetraced);
-  const shortcuts = [...shortcutsOf(retraces), { keys: ['Shift+c'], label: strings.continue, run: onContinue }];
+  const retraces = undoAndRedo(historyOf(reviewer, showRetraced));
+  const shortcuts = [...shortcutsOf(retraces), { keys: ONWARD_KEYS, label: strings.continue, run: onContinue }];
   useShortcuts(shortcuts);
 
   return (
-    <Page layout="fill" ground="photos">
-      <StatusBar style="light" />
-      <View style={[styles.bar, { marginTop: top }]}>
-        <IconButton icon={X} label={common.close} onPress={onClose} />
-        <View style={styles.title}>
-          <Text role="status" variant="headline">
-            {position}
-          </Text>
-          {place && (
-            <Text variant="caption" color="secondary">
-              {words.hint}
-            </Text>
-          )}
-        </View>
+    <>
+      <DarkroomBar title={position} detail={place && words.hint} onClose={onClose}>
         {retraces.map((action) => (
           <IconButton key={action.label} {...action} />
         ))}
-      </View>
+      </DarkroomBar>
       {place ? (
         <SwipedSet
           place={place}
@@ -89,7 +69,7 @@ function Deck({ sets, reviewer, assetId, onShow, onClose, onContinue }: DeckProp
           action={{ label: strings.continue, onPress: onContinue }}
         />
       )}
-    </Page>
+    </>
   );
 }
 
@@ -99,15 +79,8 @@ export function SwipeMode({ first, onClose, ...deck }: SwipeModeProps): ReactNod
   const [assetId, setAssetId] = useState<AssetId | null>(() => leadOf(sets.includes(first) ? first : sets[0]!));
   const close = (): void => onClose(assetId ?? leadOf(sets.at(-1)!));
   return (
-    <ThemeProvider scheme="dark">
-      <Overlay title={words.title} isOpen onClose={close}>
-        <Deck {...deck} assetId={assetId} onShow={setAssetId} onClose={close} />
-      </Overlay>
-    </ThemeProvider>
+    <Darkroom title={words.title} onClose={close}>
+      <Deck {...deck} assetId={assetId} onShow={setAssetId} onClose={close} />
+    </Darkroom>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
-  title: { flex: 1, paddingHorizontal: space.xs },
-});

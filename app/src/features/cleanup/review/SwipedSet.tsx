@@ -1,3 +1,4 @@
+import { proposalsIn } from '@photo-cleaner/core/cleanup/chosenKeepers';
 import type { Verdict } from '@photo-cleaner/core/cleanup/decisions';
 import { losesEveryPhoto } from '@photo-cleaner/core/cleanup/reviewSummary';
 import type { AssetId } from '@photo-cleaner/core/model/photo';
@@ -9,12 +10,13 @@ import { Button } from '../../../ui/Button';
 import { ShortcutsSheet } from '../../../ui/keyboard/ShortcutsSheet';
 import { useShortcuts, type Shortcut } from '../../../ui/keyboard/useShortcuts';
 import { strings as common } from '../../../ui/strings';
+import { Text } from '../../../ui/Text';
 import { centredColumn, space } from '../../../ui/theme';
 import { Stage } from '../../viewer/Stage';
 import { stageShortcuts } from '../../viewer/stageShortcuts';
 import { Tools } from '../../viewer/Tools';
 import { useStage } from '../../viewer/useStage';
-import { proposalsOf, shownOf } from '../actions';
+import { shownOf } from '../actions';
 import { standingOf } from '../standing';
 import { mark } from '../state/choices';
 import type { Place } from '../state/marks';
@@ -39,7 +41,7 @@ export function SwipedSet({ place, reviewer, otherKeys, onShow, onDecided, onClo
   const marked = set.items.filter(({ assetId }) => reviewer.marked.has(assetId));
   // A swipe to delete leaves the user's own choices in the set as they are.
   const going =
-    marked.length > 0 ? marked : proposalsOf(set, reviewer).filter((one) => standingOf(one, reviewer) === 'kept');
+    marked.length > 0 ? marked : proposalsIn(set, reviewer).filter((one) => standingOf(one, reviewer) === 'kept');
 
   const settle = (verdict: Verdict) => (): void => {
     reviewer.dispatch(mark(going, verdict, item.assetId));
@@ -67,6 +69,9 @@ export function SwipedSet({ place, reviewer, otherKeys, onShow, onDecided, onClo
           <Button {...remove} icon={ArrowLeft} variant="danger" style={styles.answer} />
           <Button {...keep} icon={ArrowRight} style={[styles.answer, styles.rightwards]} />
         </View>
+        <Text variant="caption" color="secondary" isCentered>
+          {strings.swipe.promise}
+        </Text>
       </View>
       <ShortcutsSheet
         shortcuts={[...shortcuts, ...otherKeys]}

@@ -6,9 +6,9 @@ import { useAppDispatch } from '../../../state/hooks';
 import { Badge } from '../../../ui/Badge';
 import { Icon } from '../../../ui/Icon';
 import { PhotoTile } from '../../../ui/PhotoTile';
-import { Text } from '../../../ui/Text';
-import { radius, sizes, space, themedStyles } from '../../../ui/theme';
+import { radius, sizes, themedStyles } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { CursorRing, TileCaption } from '../../../ui/workspace/tileParts';
 import { BADGES, isLocked, type Standing } from '../standing';
 import { mark } from '../state/choices';
 import type { Place } from '../state/marks';
@@ -64,23 +64,9 @@ export const Tile = memo(function Tile(props: TileProps): ReactNode {
     <View style={{ width: side }}>
       {hasPicture ? (
         <>
-          <PhotoTile
-            {...toggle}
-            ref={view}
-            photo={item}
-            size={side}
-            onLongPress={look.onPress}
-            actions={[look]}
-            style={styles.tile}
-          >
+          <PhotoTile {...toggle} ref={view} photo={item} size={side} onLongPress={look.onPress} actions={[look]}>
             {badge}
-            {caption !== null && (
-              <View style={styles.scrim}>
-                <Text variant="caption" color="onScrim" numberOfLines={3} style={styles.caption}>
-                  {caption}
-                </Text>
-              </View>
-            )}
+            {caption !== null && <TileCaption>{caption}</TileCaption>}
           </PhotoTile>
           <Touchable {...look} aria-hidden tabIndex={-1} style={styles.corner}>
             <View style={styles.disc}>
@@ -94,28 +80,13 @@ export const Tile = memo(function Tile(props: TileProps): ReactNode {
           <VideoFrame name={name} detail={caption} />
         </Touchable>
       )}
-      {hasRing && <View style={styles.ring} />}
+      {hasRing && <CursorRing />}
     </View>
   );
 });
 
 const useStyles = themedStyles((colors) => ({
-  tile: { padding: 0 },
   badge: { position: 'absolute', top: 6, left: 6, zIndex: 1 },
-  scrim: {
-    padding: 6,
-    paddingTop: space.lg,
-    backgroundImage: `linear-gradient(rgba(0, 0, 0, 0), rgba(0, 0, 0, 0.56) ${space.lg}px)`,
-  },
-  caption: { lineHeight: 15 },
   corner: { position: 'absolute', top: 0, right: 0, width: sizes.touch, height: sizes.touch, alignItems: 'flex-end' },
   disc: { margin: 6, padding: 6, borderRadius: radius.capsule, backgroundColor: colors.veil },
-  ring: {
-    position: 'absolute',
-    inset: 0,
-    pointerEvents: 'none',
-    borderWidth: 3,
-    borderColor: colors.accent,
-    boxShadow: `inset 0 0 0 2px ${colors.photoGround}`,
-  },
 }));

@@ -1,16 +1,13 @@
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import { useNavigation } from '@react-navigation/native';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../ui/Button';
 import { ShortcutsSheet } from '../../../ui/keyboard/ShortcutsSheet';
 import { useShortcuts } from '../../../ui/keyboard/useShortcuts';
 import { Screen } from '../../../ui/Screen';
-import { strings as common } from '../../../ui/strings';
-import { useIsWide } from '../../../ui/useLayout';
-import { useWorkspaceLayout } from '../../selection/useWorkspaceLayout';
-import { retraceActions } from '../actions';
+import { HeaderButtons } from '../../../ui/workspace/HeaderButtons';
+import { useWorkspaceLayout } from '../../../ui/workspace/useWorkspaceLayout';
+import { historyOf } from '../actions';
 import { ReviewViewer } from '../ReviewViewer';
 import { isExtra } from '../sections';
 import { confirmMarks } from '../state/choices';
@@ -28,7 +25,6 @@ import { useList } from './useList';
 /** The Review screen, once there is something to review. */
 export function Workspace({ marks }: { marks: Marks }): ReactNode {
   const navigation = useNavigation();
-  const isWide = useIsWide();
   const { isSplit, gridWidth, columns } = useWorkspaceLayout();
   const reviewer = useReviewer(marks);
   const list = useList(marks, columns);
@@ -65,14 +61,7 @@ export function Workspace({ marks }: { marks: Marks }): ReactNode {
   const shortcuts = reviewShortcuts(reviewer, list, commands);
   useShortcuts(shortcuts);
 
-  const headerRight = (
-    <>
-      {isWide && <IconButton icon={Keyboard} label={common.shortcuts} onPress={commands.listKeys} />}
-      {retraceActions(reviewer, list.reveal).map((action) => (
-        <IconButton key={action.label} {...action} />
-      ))}
-    </>
-  );
+  const headerRight = <HeaderButtons history={historyOf(reviewer, list.reveal)} onShortcuts={commands.listKeys} />;
   const summary = <Summary marks={marks} list={list} onSwipeMode={swiped.length > 0 ? commands.swipe : undefined} />;
   const footer = <Footer totals={marks.totals} onContinue={confirm} />;
 

@@ -1,7 +1,7 @@
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState, type RefObject } from 'react';
-import type { Move } from '../../selection/grid/useCursor';
+import { cellBeside, type Move } from '../../../ui/workspace/moves';
 import { leadOf } from '../actions';
 import type { Marks, Place } from '../state/marks';
 import { outlineOf, type ListRow, type Outline, type SectionRow } from './rows';
@@ -34,13 +34,9 @@ function rowOf(assetId: AssetId, rows: readonly ListRow[]): number {
   return rows.findIndex((row) => placesIn(row).some(({ item }) => item.assetId === assetId));
 }
 
-function placeBeside(place: Place, move: Move, { rows, places }: Outline): Place | undefined {
-  const by = move === 'Left' || move === 'Up' ? -1 : 1;
-  if (move === 'Left' || move === 'Right') return places[places.indexOf(place) + by];
-  const from = rowOf(place.item.assetId, rows);
-  let to = from + by;
-  while (rows[to] && rows[to]!.kind !== 'photos') to += by;
-  return placesIn(rows[to])[placesIn(rows[from]).indexOf(place)] ?? placesIn(rows[to]).at(-1);
+function placeBeside(place: Place, move: Move, rows: readonly ListRow[]): Place {
+  const grid = rows.map(placesIn).filter((places) => places.length > 0);
+  return cellBeside(place, move, grid);
 }
 
 export function useList({ sets, places }: Marks, columns: number): ListControl {
@@ -76,7 +72,7 @@ export function useList({ sets, places }: Marks, columns: number): ListControl {
       wantsFocus.current = false;
       return isWanted;
     }, []),
-    move: (move) => reveal((placeBeside(current, move, outline) ?? current).item.assetId, true),
+    move: (move) => reveal(placeBeside(current, move, outline.rows).item.assetId, true),
     moveBySet: (by) => reveal(leadOf(outline.sets[outline.sets.indexOf(current.set) + by] ?? current.set), true),
     goTo(heading) {
       const first = outline.sets.find((set) => set.section === heading.section) ?? heading.sets[0]!;

@@ -7,11 +7,12 @@ import { selectSettings } from '../../../state/settingsSlice';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
 import { Group } from '../../../ui/Group';
+import { ONWARD_KEYS, useShortcuts } from '../../../ui/keyboard/useShortcuts';
+import { STRICTNESS_OPTIONS } from '../../../ui/options';
 import { ChoiceRow, SwitchRow } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { LimitedAccessBanner } from '../../permission/LimitedAccessBanner';
-import { strings as settings } from '../../settings/strings';
 import { ContinueReviewRow } from '../CleanupRows';
 import { SECTION_ICONS } from '../sections';
 import { selectDeletion, selectHasUnfinishedReview } from '../state/cleanupState';
@@ -43,6 +44,10 @@ export function SetupScreen({ navigation }: RouteProps<'CleanupSetup'>): ReactNo
     setCategories(CATEGORIES.filter((category) => (category === changed ? isOn : categories.includes(category))));
   }
 
+  const canRun = categories.length > 0 && !isDeleting;
+  const askOrRun = hasReview ? () => setIsAsking(true) : run;
+  useShortcuts([{ keys: ONWARD_KEYS, label: words.run, run: () => canRun && askOrRun() }]);
+
   const footer = (
     <>
       {categories.length === 0 && (
@@ -50,11 +55,7 @@ export function SetupScreen({ navigation }: RouteProps<'CleanupSetup'>): ReactNo
           {words.noCategory}
         </Text>
       )}
-      <Button
-        label={words.run}
-        isDisabled={categories.length === 0 || isDeleting}
-        onPress={hasReview ? () => setIsAsking(true) : run}
-      />
+      <Button label={words.run} isDisabled={!canRun} onPress={askOrRun} />
     </>
   );
   return (
@@ -76,7 +77,7 @@ export function SetupScreen({ navigation }: RouteProps<'CleanupSetup'>): ReactNo
         {STRICTNESSES.map((option) => (
           <ChoiceRow
             key={option}
-            {...settings.strictnesses[option]}
+            {...STRICTNESS_OPTIONS[option]}
             isChosen={option === strictness}
             onPress={() => setStrictness(option)}
           />

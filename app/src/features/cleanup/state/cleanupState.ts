@@ -1,14 +1,15 @@
+import type { KeeperIds } from '@photo-cleaner/core/cleanup/chosenKeepers';
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import type { CleanupSweep, Decisions, OpenSweep, SweepSetup } from '@photo-cleaner/core/model/sweep';
 import type { Progress } from '@photo-cleaner/core/ports';
+import { NO_TRAIL, type Trail } from '@photo-cleaner/core/work/trail';
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { RootState } from '../../../state/store';
-import type { Direction } from '../../selection/undoSlice';
 
 /** What undo or redo brings back, and the photo at which the choice was made. */
 export interface Step {
   decisions: Decisions;
-  keeperIds: CleanupState['keeperIds'];
+  keeperIds: KeeperIds;
   at: AssetId;
 }
 
@@ -16,10 +17,8 @@ export interface CleanupState {
   /** A sweep whose photos are still to be analysed. It is stored, so that a reload carries on with it. */
   draft: SweepSetup | null;
   open: OpenSweep | null;
-  /** By set, the frame that the user made the keeper, which need not be the best one that stays. */
-  keeperIds: Readonly<Record<string, AssetId | undefined>>;
-  /** The steps that each direction leads to, the nearest last. */
-  trail: Record<Direction, Step[]>;
+  keeperIds: KeeperIds;
+  trail: Trail<Step>;
   /** While it is set, the sweep is core's and takes no choices. */
   deletion: Progress | 'checking' | null;
   history: CleanupSweep[];
@@ -28,7 +27,7 @@ export interface CleanupState {
 export const NO_REVIEW: Pick<CleanupState, 'open' | 'keeperIds' | 'trail'> = {
   open: null,
   keeperIds: {},
-  trail: { undo: [], redo: [] },
+  trail: NO_TRAIL,
 };
 
 export const cleanupUpdated = createAction<Partial<CleanupState>>('cleanup/updated');

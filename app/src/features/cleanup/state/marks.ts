@@ -43,9 +43,3 @@ export const marksOf: (cleanup: CleanupState) => Marks | null = createSelector(
     return { ...open, ...contents, keeperIds, trail, marked, spared, totals: totalsOf(contents.sets, marked) };
   },
 );
-
-/** The set with the user's keeper first, which is where core looks for it. */
-export function asRanked(set: ReviewSet, { keeperIds, places }: Marks): ReviewSet {
-  const chosen = places.get(keeperIds[set.id] ?? '')?.item;
-  return chosen ? { ...set, items: [chosen, ...set.items.filter((item) => item !== chosen)] } : set;
-}

@@ -1,15 +1,17 @@
+import { MIXES } from '@photo-cleaner/core/model/options';
 import { diversityOf } from '@photo-cleaner/core/selection/picker';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectLimits } from '../../../state/entitlementSlice';
 import { useAppSelector } from '../../../state/hooks';
+import { MIX_OPTIONS } from '../../../ui/options';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { useHasLargeText } from '../../../ui/useLayout';
 import { Dial } from '../dial/Dial';
 import { strings } from '../strings';
 import type { Editor } from '../useEditor';
-import { MixControl } from './MixControl';
 import { SizeSteps } from './SizeSteps';
 import { Slider } from './Slider';
 
@@ -45,7 +47,10 @@ export function Controls({ editor, onType }: { editor: Editor; onType: (digits: 
   return (
     <View style={styles.controls}>
       <View style={[styles.rows, !hasDiversitySlider && styles.airy, hasLargeText && styles.fullWidth]}>
-        <MixControl
+        <SegmentedControl
+          label={strings.mix}
+          options={MIXES}
+          labelOf={(mix) => MIX_OPTIONS[mix].label}
           value={selection.diversity === null ? selection.mix : null}
           onChange={(mix) => edit({ kind: 'mix', mix })}
         />

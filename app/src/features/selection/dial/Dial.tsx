@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { figure } from '../../../ui/figure';
 import { Text } from '../../../ui/Text';
 import { radius, themedStyles } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
@@ -78,7 +79,7 @@ export function Dial({ size, total, onChange, onType }: DialProps): ReactNode {
           <View style={styles.index} />
         </View>
         <Touchable
-          label={`${strings.figure(size)} ${strings.size.outOf(total)}, ${strings.size.type}`}
+          label={`${figure(size)} ${strings.size.outOf(total)}, ${strings.size.type}`}
           onPress={() => isHeld || onType('')}
           style={styles.hub}
         >
@@ -88,7 +89,7 @@ export function Dial({ size, total, onChange, onType }: DialProps): ReactNode {
             numberOfLines={1}
             style={size < 1000 ? styles.figure : styles.longFigure}
           >
-            {strings.figure(size)}
+            {figure(size)}
           </Text>
           <Text variant="caption" color="secondary" maxFontSizeMultiplier={HUB_TEXT_SCALE} numberOfLines={1}>
             {strings.size.outOf(total)}

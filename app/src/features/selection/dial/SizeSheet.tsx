@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../ui/Button';
+import { figure } from '../../../ui/figure';
 import { Sheet } from '../../../ui/Sheet';
 import { TextField } from '../../../ui/TextField';
 import type { EditorSheetProps } from '../Overlays';
@@ -22,7 +23,7 @@ export function SizeSheet({ digits, editor, ...sheet }: EditorSheetProps & { dig
       <TextField
         label={strings.size.field(editor.total)}
         value={text}
-        placeholder={strings.figure(editor.size)}
+        placeholder={figure(editor.size)}
         error={error}
         inputMode="numeric"
         autoFocus

@@ -5,8 +5,8 @@ import { memo, useEffect, useRef, type ComponentRef, type ReactNode } from 'reac
 import { View } from 'react-native';
 import { Badge } from '../../../ui/Badge';
 import { PhotoTile } from '../../../ui/PhotoTile';
-import { Text } from '../../../ui/Text';
 import { sizes, space, themedStyles } from '../../../ui/theme';
+import { CursorRing, TileCaption } from '../../../ui/workspace/tileParts';
 import { pinActions } from '../actions';
 import { Arrival } from '../Arrival';
 import { BADGES, type Standing } from '../standing';
@@ -57,16 +57,12 @@ export const Tile = memo(function Tile(props: TileProps): ReactNode {
         onPress={() => onPress({ assetId, kind })}
         onLongPress={() => onLongPress(assetId)}
         actions={pinActions(assetId, standing, edit).filter(({ isDisabled }) => !isDisabled)}
-        style={[styles.tile, kind === 'lookAlike' && styles.inset]}
+        style={kind === 'lookAlike' && styles.inset}
       >
-        {standing === 'cut' && <View style={[styles.cover, styles.faded]} />}
+        {standing === 'cut' && <View style={styles.faded} />}
         {badge && <Badge {...badge} style={styles.badge} />}
-        <View style={styles.scrim}>
-          <Text variant="caption" color="onScrim" numberOfLines={2} style={styles.reason}>
-            {reason}
-          </Text>
-        </View>
-        {(cursor === 'marked' || cursor === 'focused') && <View style={[styles.cover, styles.ring]} />}
+        <TileCaption>{reason}</TileCaption>
+        {(cursor === 'marked' || cursor === 'focused') && <CursorRing />}
       </PhotoTile>
     </Arrival>
   );
@@ -75,17 +71,7 @@ export const Tile = memo(function Tile(props: TileProps): ReactNode {
 const useStyles = themedStyles((colors) => ({
   cell: { aspectRatio: 1, marginRight: sizes.gridGap, marginBottom: sizes.gridGap },
   setBack: { padding: space.sm, backgroundColor: colors.fill },
-  tile: { padding: 0 },
   inset: { borderRadius: space.xs },
-  cover: { position: 'absolute', inset: 0 },
-  faded: { backgroundColor: colors.photoGround, opacity: 0.55 },
-  ring: { borderWidth: 3, borderColor: colors.accent, boxShadow: `inset 0 0 0 2px ${colors.photoGround}` },
+  faded: { position: 'absolute', inset: 0, backgroundColor: colors.photoGround, opacity: 0.55 },
   badge: { position: 'absolute', top: space.xs, left: space.xs },
-  scrim: {
-    paddingTop: space.md,
-    paddingBottom: space.xs,
-    paddingHorizontal: 6,
-    backgroundImage: `linear-gradient(rgba(0, 0, 0, 0), rgba(0, 0, 0, 0.56) ${space.lg}px)`,
-  },
-  reason: { lineHeight: 15 },
 }));

@@ -3,6 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import Layers2 from 'lucide-react-native/icons/layers-2';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { figure } from '../../../ui/figure';
 import { space } from '../../../ui/theme';
 import { strings } from '../strings';
 import { Chip } from './Chip';
@@ -16,7 +17,7 @@ export function ViewChips({ view, othersCount }: { view: GridView; othersCount: 
   });
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
-      <Chip {...switchOf('others')} label={`${strings.views.others} ${strings.figure(othersCount)}`} icon={Images} />
+      <Chip {...switchOf('others')} label={`${strings.views.others} ${figure(othersCount)}`} icon={Images} />
       <Chip {...switchOf('groups')} icon={Layers2} isDisabled={view.shows('others')} />
       <Chip {...switchOf('sections')} icon={CalendarDays} />
     </ScrollView>

@@ -2,10 +2,8 @@ import type { AssetId } from '@photo-cleaner/core/model/photo';
 import type { Picker } from '@photo-cleaner/core/selection/picker';
 import { inBatches, splitWhere } from '@photo-cleaner/core/work/collections';
 import { useMemo, useState } from 'react';
+import { cellBeside, type Move } from '../../../ui/workspace/moves';
 import { isPhoto, type GridItem, type PhotoItem } from './gridItems';
-
-export const MOVES = ['Left', 'Right', 'Up', 'Down'] as const;
-export type Move = (typeof MOVES)[number];
 
 /** A tile, or without its `kind` just a photo. */
 export type Target = Pick<PhotoItem, 'assetId'> & Partial<Pick<PhotoItem, 'kind'>>;
@@ -35,16 +33,9 @@ export function tileFor(target: Target, items: readonly GridItem[], picker: Pick
 }
 
 export function tileBeside(tile: PhotoItem, move: Move, items: readonly GridItem[], columns: number): PhotoItem {
-  const by = move === 'Left' || move === 'Up' ? -1 : 1;
-  if (move === 'Left' || move === 'Right') {
-    const tiles = items.filter(isPhoto);
-    return tiles[tiles.indexOf(tile) + by] ?? tile;
-  }
   const sections = splitWhere(items, (_, item) => !isPhoto(item));
   const rows = sections.flatMap((section) => inBatches(section.filter(isPhoto), columns));
-  const from = rows.findIndex((row) => row.includes(tile));
-  const row = rows[from + by];
-  return row?.[rows[from]!.indexOf(tile)] ?? row?.at(-1) ?? tile;
+  return cellBeside(tile, move, rows);
 }
 
 export function useCursor(items: readonly GridItem[], picker: Picker): Cursor {

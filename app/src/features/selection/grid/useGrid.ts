@@ -1,9 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type RefObject } from 'react';
+import type { Move } from '../../../ui/workspace/moves';
 import type { Picks } from '../useEditor';
 import type { Story } from '../useStory';
 import { gridItems, type GridItem } from './gridItems';
-import { tileBeside, tileFor, useCursor, type Cursor, type Move, type Target } from './useCursor';
+import { tileBeside, tileFor, useCursor, type Cursor, type Target } from './useCursor';
 import { useGridView, type GridView } from './useGridView';
 
 export interface GridControl {

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../ui/Banner';
 import { Button, IconButton } from '../../../ui/Button';
 import { space } from '../../../ui/theme';
+import { ToolButton } from '../../../ui/ToolButton';
 import { useHasLargeText } from '../../../ui/useLayout';
-import { ToolButton } from '../../viewer/ToolButton';
 import { strings } from '../strings';
 import type { Outputs } from './useOutputs';
 

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useHasLargeText, useIsWide } from '../../ui/useLayout';
+import { useHasLargeText, useIsWide } from '../useLayout';
 
 const TILE_SIDE = { usual: 135, largeText: 200 };
 const GRID_SHARE_OF_SPLIT = 0.47;

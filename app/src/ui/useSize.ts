@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { Size } from './zoomGeometry';
+
+export interface Size {
+  width: number;
+  height: number;
+}
 
 /** The size of the view that is given the handler, once it has been laid out. */
 export function useSize(): [size: Size | null, onLayout: (event: LayoutChangeEvent) => void] {

@@ -1,19 +1,13 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import type { Action } from '../../ui/Button';
-import { Icon, type Glyph } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
-import { radius, sizes, space, useTheme } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
-
-interface ToolButtonProps extends Action {
-  icon: Glyph;
-  isDisabled?: boolean;
-  isBusy?: boolean;
-}
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { radius, sizes, space, useTheme } from './theme';
+import type { Tool } from './tools';
+import { Touchable } from './Touchable';
 
 /** An icon over its name, for a bar of several actions. */
-export function ToolButton({ label, icon, onPress, isDisabled, isBusy }: ToolButtonProps): ReactNode {
+export function ToolButton({ label, icon, onPress, isDisabled, isBusy }: Tool & { isBusy?: boolean }): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable label={label} onPress={onPress} disabled={isDisabled || isBusy} aria-busy={isBusy} style={styles.tool}>
