@@ -50,7 +50,7 @@ describe('the sample library', () => {
     expect(photos.at(-1)!.createdAt).toBeLessThan(Date.now());
   });
 
-  it('has just its shaken, dark and pocket shots judged as failed, and no face in its food or scenery', async () => {
+  it('has just its shaken, dark and pocket shots judged as failed, and faces only in its three group photos', async () => {
     const frames = framesOf([LISBON, KYOTO, everyday(Date.now())]);
     const shots = photos.filter((photo) => /^IMG_\d+\.jpg$/.test(photo.fileName)).map((photo) => photo.assetId);
     const spoiled = frames.map(({ take, scene }) => take === 'shaken' || take === 'dark' || scene === insideOfAPocket);
@@ -58,8 +58,8 @@ describe('the sample library', () => {
     const failed = results.map((result) => !isAnalysed(result) || isFailed(result));
     expect(shots).toHaveLength(frames.length);
     expect(shots.filter((_, i) => failed[i])).toEqual(shots.filter((_, i) => spoiled[i]));
-    const faces = results.map((result) => (isAnalysed(result) ? result.faces : []));
-    expect(shots.filter((_, i) => faces[i]!.length > 0)).toEqual([]);
+    const faceCounts = results.map((result) => (isAnalysed(result) ? result.faces.length : 0));
+    expect(faceCounts.filter((count) => count > 0)).toEqual([3, 3, 3]);
   });
 
   it('is drawn only once', async () => {
