@@ -18,7 +18,7 @@ function detailOf({ secondsLeft, found }: SurveyProgress): string {
   const findings = Object.entries({
     alike: found.lookAlikes,
     blurry: found.blurry,
-    blinks: found.eyes,
+    blinking: found.eyes,
     failed: found.failed,
   })
     .filter(([, count]) => count > 0)
