@@ -5,7 +5,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { PixelRatio, ScrollView, View } from 'react-native';
 import { usePlatform } from '../../platform/PlatformContext';
-import { Badge } from '../../ui/Badge';
+import { Icon } from '../../ui/Icon';
+import { Text, typeStyles } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { strings } from './strings';
@@ -13,8 +14,8 @@ import type { FrameProps } from './useStage';
 import { RENDERINGS } from './ZoomablePhoto';
 import { zoomOnto } from './zoomGeometry';
 
-const SIDE = 56;
-export const FACE_STRIP_HEIGHT = SIDE + space.xs;
+const SIDE = 52;
+export const FACE_STRIP_HEIGHT = SIDE + typeStyles.caption.lineHeight;
 const SEEN_WITHOUT_SCROLLING = 4;
 const FACE_SHARE_OF_SIDE = 0.8;
 
@@ -57,7 +58,18 @@ function FacesOfFrame({ frame, stage }: FrameProps): ReactNode {
           style={styles.face}
         >
           <CloseUp photo={photo} box={box} />
-          {areClosed && <Badge icon={EyeOff} label={strings.eyesClosed} tone="quiet" style={styles.mark} />}
+          {areClosed && (
+            <>
+              <View style={styles.ring}>
+                <View style={styles.mark}>
+                  <Icon icon={EyeOff} size={12} color="photoGround" />
+                </View>
+              </View>
+              <Text variant="caption" isStrong>
+                {strings.eyesClosed}
+              </Text>
+            </>
+          )}
         </Touchable>
       ))}
     </ScrollView>
@@ -74,10 +86,20 @@ export function FaceStrip(props: FrameProps): ReactNode {
   );
 }
 
+const SQUARE = { width: SIDE, height: SIDE, borderRadius: radius.small, overflow: 'hidden' } as const;
+
 const useStyles = themedStyles((colors) => ({
-  strip: { height: FACE_STRIP_HEIGHT, paddingBottom: space.xs },
-  faces: { flexGrow: 1, justifyContent: 'center', gap: space.xs, paddingHorizontal: space.sm },
-  face: { flexDirection: 'row', borderRadius: radius.small, backgroundColor: colors.fill, overflow: 'hidden' },
-  closeUp: { width: SIDE, height: SIDE, overflow: 'hidden', zIndex: -1 },
-  mark: { alignSelf: 'center' },
+  strip: { minHeight: FACE_STRIP_HEIGHT },
+  faces: { flexGrow: 1, justifyContent: 'center', gap: space.xs },
+  face: { alignItems: 'center', borderRadius: radius.small },
+  closeUp: { ...SQUARE, backgroundColor: colors.fill, zIndex: -1 },
+  ring: {
+    ...SQUARE,
+    position: 'absolute',
+    justifyContent: 'flex-end',
+    alignItems: 'flex-start',
+    borderWidth: 2,
+    borderColor: colors.text,
+  },
+  mark: { padding: 2, borderTopRightRadius: space.xs, backgroundColor: colors.text },
 }));
