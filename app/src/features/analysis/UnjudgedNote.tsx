@@ -1,11 +1,11 @@
 import type { AssetId, SkippedPhoto } from '@photo-cleaner/core/model/photo';
-import { FlashList } from '@shopify/flash-list';
 import Cloud from 'lucide-react-native/icons/cloud';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePhotos } from '../../state/usePhotos';
 import { Button } from '../../ui/Button';
+import { LongList } from '../../ui/LongList';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { radius, sizes, space } from '../../ui/theme';
@@ -51,7 +51,7 @@ export function UnjudgedNote({ skipped, cloudOnlyIds }: UnjudgedNoteProps): Reac
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={words.title} layout="fill" isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <FlashList
+        <LongList
           tabIndex={0}
           data={unjudged}
           keyExtractor={(item) => (typeof item === 'string' ? item : item.assetId)}

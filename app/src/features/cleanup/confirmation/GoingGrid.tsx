@@ -1,11 +1,11 @@
 import { losesEveryPhoto } from '@photo-cleaner/core/cleanup/reviewSummary';
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import { groupBy, inBatches } from '@photo-cleaner/core/work/collections';
-import { FlashList } from '@shopify/flash-list';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../ui/Badge';
+import { LongList } from '../../../ui/LongList';
 import { PhotoTile } from '../../../ui/PhotoTile';
 import { centredColumn, sizes, space } from '../../../ui/theme';
 import { useHasLargeText, useIsWide } from '../../../ui/useLayout';
@@ -63,7 +63,7 @@ export function GoingGrid({ marks, header, isDeleting }: GoingGridProps): ReactN
 
   return (
     <>
-      <FlashList
+      <LongList
         tabIndex={0}
         data={rows}
         keyExtractor={(row) => row[0]!.item.assetId}

@@ -2,12 +2,12 @@ import { bytesText } from '@photo-cleaner/core/model/amounts';
 import { SECTION_TITLES } from '@photo-cleaner/core/model/options';
 import type { CleanupSweep, Removal } from '@photo-cleaner/core/model/sweep';
 import { DAY, dayText, deviceDay } from '@photo-cleaner/core/model/time';
-import { FlashList } from '@shopify/flash-list';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useAppSelector } from '../../../state/hooks';
 import { Group } from '../../../ui/Group';
+import { LongList } from '../../../ui/LongList';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { Sheet } from '../../../ui/Sheet';
@@ -73,7 +73,7 @@ export function HistoryScreen(): ReactNode {
           isOpen={listed.isOpen}
           onClose={() => setListed({ ...listed, isOpen: false })}
         >
-          <FlashList
+          <LongList
             tabIndex={0}
             data={listed.sweep.deleted}
             keyExtractor={({ assetId }) => assetId}

@@ -1,7 +1,7 @@
 import type { AssetId } from '@photo-cleaner/core/model/photo';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LongList } from '../../../ui/LongList';
 import { sizes, space } from '../../../ui/theme';
 import { useWorkspaceLayout } from '../../../ui/workspace/useWorkspaceLayout';
 import { DiscardButton } from '../DiscardButton';
@@ -70,7 +70,7 @@ export function ReviewList({ list, reviewer, header, onView }: ReviewListProps):
   }
 
   return (
-    <FlashList
+    <LongList
       ref={view}
       data={rows}
       renderItem={renderRow}

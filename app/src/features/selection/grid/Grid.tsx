@@ -1,8 +1,8 @@
 import type { AssetId } from '@photo-cleaner/core/model/photo';
-import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LongList } from '../../../ui/LongList';
 import { EmptyState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
 import { sizes, space } from '../../../ui/theme';
@@ -68,7 +68,7 @@ export function Grid({ grid, editor, width, header, footer, onPress, onLongPress
   }
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={items}
       numColumns={columns}
