@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import type { Route } from 'playwright-core';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { accessibilityFaults, lacksBrowser, openApp, PHONE, TABLET, type OpenApp } from './harness';
 
@@ -32,6 +33,22 @@ describe.skipIf(lacksBrowser).each([
     await app.page.getByLabel('To', { exact: true }).fill('1990-12-31');
     await heading('No photos here.').waitFor();
     await expectAccessible();
+  });
+
+  it('takes a press on a card whose cover photos arrive under the pointer', async () => {
+    const { page } = app;
+    const listing = new Promise<Route>((held) => void page.route('**/api/list', held, { times: 1 }));
+    await page.reload();
+    await button(/^Pick the best/).hover();
+    await page.mouse.down();
+    await (await listing).continue();
+    await button(/^Pick the best/)
+      .locator('img')
+      .first()
+      .waitFor();
+    await page.mouse.up();
+    await heading('Pick from').waitFor();
+    expect(await button('Next').isEnabled()).toBe(true);
   });
 
   it('follows Back, Forward and reload', async () => {

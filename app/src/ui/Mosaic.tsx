@@ -36,8 +36,8 @@ export function Mosaic({ photos, arrangement, icon, width, style }: MosaicProps)
 }
 
 const useStyles = themedStyles((colors) => ({
-  // Beneath the browser's focus ring.
-  mosaic: { flexDirection: 'row', gap: sizes.gridGap, overflow: 'hidden', zIndex: -1 },
+  // Beneath the browser's focus ring. A press is lost if it began on a photo that is then replaced.
+  mosaic: { flexDirection: 'row', gap: sizes.gridGap, overflow: 'hidden', zIndex: -1, pointerEvents: 'none' },
   blank: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.fill },
   stack: { flex: 1, gap: sizes.gridGap },
 }));
