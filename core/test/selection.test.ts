@@ -16,7 +16,7 @@ const choose = (size, more = {}) => ({
   pinnedOut: [],
   ...more,
 });
-const many = (count, sketch = (_i: number) => ({})) =>
+const many = (count, sketch: (i: number) => object = () => ({})) =>
   Object.fromEntries(Array.from({ length: count }, (_, i) => [`p${i}`, sketch(i)]));
 const SOURCE = { type: 'album', albumId: 'trip' } as const;
 
