@@ -1,26 +1,29 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { beginReview } from '@photo-cleaner/core/cleanup/sweepRecords';
+import { mkdirSync } from 'node:fs';
 import { expect, it, onTestFinished } from 'vitest';
+import { dataFolders, openWorkspace } from '../../computer/src/workspace';
+import { aWorld, retakes } from '../../core/test/support/world';
 import { lacksBrowser, openApp, PHONE } from './harness';
 
-it.skipIf(lacksBrowser)('shows rows wherever the scroll bar of a long list is dragged', async () => {
-  const { page, close } = await openApp(PHONE, (folder) => {
-    mkdirSync(folder);
-    for (let i = 0; i < 2000; i++) writeFileSync(join(folder, `empty-${i}.jpg`), '');
-  });
+it.skipIf(lacksBrowser)('shows photos wherever the scroll bar of a long review is dragged', async () => {
+  const { page, computer, close } = await openApp(PHONE, (folder) => mkdirSync(folder));
   onTestFinished(close);
-  for (const name of [/^Clean up/, /^Run/, /skipped/]) await page.getByRole('button', { name }).click();
+  const bursts = Array.from({ length: 1000 }, (_, i) => retakes(`burst${i}-`, 2, { burstId: String(i) }));
+  const { storage } = await openWorkspace(computer.photos, dataFolders(computer.dataDir), expect.unreachable);
+  await beginReview(await aWorld(Object.assign({}, ...bursts)).sweep(), storage);
+  await page.reload();
+  await page.getByText('Continue review').click();
 
-  const rows = page.getByText(/^empty-\d+\.jpg$/);
-  const list = await rows.first().evaluateHandle((row: Element) => {
-    while (!['auto', 'scroll'].includes(getComputedStyle(row).overflowY)) row = row.parentElement!;
-    return row;
+  const tiles = page.locator('[aria-label^="To delete,"]');
+  const list = await tiles.first().evaluateHandle((part: Element) => {
+    while (!['auto', 'scroll'].includes(getComputedStyle(part).overflowY)) part = part.parentElement!;
+    return part;
   });
   const isAnyInView = () =>
-    rows.evaluateAll((all) =>
-      all.map((row) => row.getBoundingClientRect().top).some((top) => top > 0 && top < innerHeight),
+    tiles.evaluateAll((all) =>
+      all.map((tile) => tile.getBoundingClientRect().top).some((top) => top > 0 && top < innerHeight),
     );
-  for (const share of [0.05, 0.1, 0.6, 0.3, 0.9]) {
+  for (const share of [0.1, 0.3, 0.45, 0.2, 0.9]) {
     await list.evaluate((element, to) => (element.scrollTop = to * element.scrollHeight), share);
     await expect.poll(isAnyInView, { timeout: 30_000 }).toBe(true);
   }
