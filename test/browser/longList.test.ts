@@ -23,7 +23,9 @@ it.skipIf(lacksBrowser)('shows photos wherever the scroll bar of a long review i
     tiles.evaluateAll((all) =>
       all.map((tile) => tile.getBoundingClientRect().top).some((top) => top > 0 && top < innerHeight),
     );
-  for (const share of [0.1, 0.3, 0.45, 0.2, 0.9]) {
+  for (const share of [0.05, 0.1, 0.15, 0.4, 0.9]) {
+    // From rest: a list in motion draws far ahead, which can hide a gap.
+    await page.waitForTimeout(1000);
     await list.evaluate((element, to) => (element.scrollTop = to * element.scrollHeight), share);
     await expect.poll(isAnyInView, { timeout: 30_000 }).toBe(true);
   }
