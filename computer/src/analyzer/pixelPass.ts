@@ -1,4 +1,5 @@
 // PixelPass.swift is this file's twin. Both use whole numbers alone, so that they agree exactly.
+import { toSquare } from '@photo-cleaner/core/likeness/pixels';
 import { STEPS, THUMBNAIL_SIDE, TONES, type PixelMeasurements } from '@photo-cleaner/core/scoring/measurements';
 import type { RgbImage } from './rgbImage';
 
@@ -54,26 +55,8 @@ function cellsOf({ width, height }: Size, { columns, rows }: Grid): Cell[] {
   return cells;
 }
 
-function thumbnailOf(preview: RgbImage): Uint8Array {
-  const { data, width } = preview;
-  const thumbnail = new Uint8Array(3 * THUMBNAIL_SIDE * THUMBNAIL_SIDE);
-  cellsOf(preview, { columns: THUMBNAIL_SIDE, rows: THUMBNAIL_SIDE }).forEach(({ left, right, top, bottom }, cell) => {
-    let red = 0;
-    let green = 0;
-    let blue = 0;
-    for (let y = top; y < bottom; y++) {
-      for (let i = 3 * (y * width + left), end = 3 * (y * width + right); i < end; i += 3) {
-        red += data[i]!;
-        green += data[i + 1]!;
-        blue += data[i + 2]!;
-      }
-    }
-    const area = (right - left) * (bottom - top);
-    thumbnail[3 * cell] = Math.round(red / area);
-    thumbnail[3 * cell + 1] = Math.round(green / area);
-    thumbnail[3 * cell + 2] = Math.round(blue / area);
-  });
-  return thumbnail;
+function thumbnailOf({ data, width, height }: RgbImage): Uint8Array {
+  return new Uint8Array(toSquare(data, width, height, THUMBNAIL_SIDE).map(Math.round));
 }
 
 function greysOf({ data, width, height }: RgbImage): Uint8Array {
