@@ -12,6 +12,12 @@ export const expoEnvironment = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELE
 // Standard output is kept for the command's own result, such as JSON.
 const TO_STDERR = ['ignore', 2, 2];
 
+export function exportWeb(folder, flags = [], settings = {}) {
+  const expo = createRequire(join(root, 'app', 'package.json')).resolve('expo/bin/cli');
+  const options = { cwd: join(root, 'app'), env: { ...expoEnvironment, ...settings }, stdio: TO_STDERR };
+  execFileSync(process.execPath, [expo, 'export', ...flags, '--platform', 'web', '--output-dir', folder], options);
+}
+
 function filesUnder(path) {
   if (!existsSync(path)) return [];
   return statSync(path).isDirectory() ? readdirSync(path).flatMap((name) => filesUnder(join(path, name))) : [path];
@@ -86,9 +92,7 @@ const web = {
   output: 'dist/web/index.html',
   run() {
     console.error('Building the app…');
-    const expo = createRequire(join(root, 'app', 'package.json')).resolve('expo/bin/cli');
-    const options = { cwd: join(root, 'app'), env: expoEnvironment, stdio: TO_STDERR };
-    execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', '../dist/web'], options);
+    exportWeb('../dist/web');
   },
 };
 
