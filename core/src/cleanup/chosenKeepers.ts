@@ -21,7 +21,7 @@ export function keeperIn(set: ReviewSet, { marked, keeperIds }: Choices): Review
 }
 
 /** The set's proposals, but for one that has become its keeper. */
-export function proposalsIn(set: ReviewSet, choices: Choices): ReviewItem[] {
+export function proposalsButTheKeeper(set: ReviewSet, choices: Choices): ReviewItem[] {
   const keeper = set.isAlone ? undefined : keeperIn(set, choices);
   return set.items.filter((item) => item.proposal && item !== keeper);
 }

@@ -1,4 +1,4 @@
-import { keeperIn, proposalsIn } from '@photo-cleaner/core/cleanup/chosenKeepers';
+import { keeperIn, proposalsButTheKeeper } from '@photo-cleaner/core/cleanup/chosenKeepers';
 import type { Verdict } from '@photo-cleaner/core/cleanup/decisions';
 import type { Section } from '@photo-cleaner/core/model/options';
 import type { AssetId } from '@photo-cleaner/core/model/photo';
@@ -78,7 +78,12 @@ export function sectionVerdicts({ section, sets }: SectionSets, reviewer: Review
   const deletion = isExtra(section)
     ? { ...verdictOn(sets, everyPhoto, 'delete', reviewer), label: strings.deleteAll }
     : {
-        ...verdictOn(setsWithKeeps(section, reviewer), (set) => proposalsIn(set, reviewer), 'delete', reviewer),
+        ...verdictOn(
+          setsWithKeeps(section, reviewer),
+          (set) => proposalsButTheKeeper(set, reviewer),
+          'delete',
+          reviewer,
+        ),
         label: strings.markProposed,
       };
   return [

@@ -1,4 +1,4 @@
-import { proposalsIn } from '@photo-cleaner/core/cleanup/chosenKeepers';
+import { proposalsButTheKeeper } from '@photo-cleaner/core/cleanup/chosenKeepers';
 import type { Verdict } from '@photo-cleaner/core/cleanup/decisions';
 import { losesEveryPhoto } from '@photo-cleaner/core/cleanup/reviewSummary';
 import type { AssetId } from '@photo-cleaner/core/model/photo';
@@ -41,7 +41,9 @@ export function SwipedSet({ place, reviewer, otherKeys, onShow, onDecided, onClo
   const marked = set.items.filter(({ assetId }) => reviewer.marked.has(assetId));
   // A swipe to delete leaves the user's own choices in the set as they are.
   const going =
-    marked.length > 0 ? marked : proposalsIn(set, reviewer).filter((one) => standingOf(one, reviewer) === 'kept');
+    marked.length > 0
+      ? marked
+      : proposalsButTheKeeper(set, reviewer).filter((one) => standingOf(one, reviewer) === 'kept');
 
   const settle = (verdict: Verdict) => (): void => {
     reviewer.dispatch(mark(going, verdict, item.assetId));
