@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { aJudgedPhoto } from '../../test/fakes/photos';
 import type { JudgedPhoto } from '../src/model/analysis';
+import { squaresToEarlier } from '../src/selection/allPairs';
 import { noveltyAt, noveltyTable, WHOLLY_NEW } from '../src/selection/novelty';
 import { weightedOrder } from '../src/selection/weightedOrder';
 import { atOnce } from '../src/work/slices';
@@ -30,17 +31,34 @@ const anyScores = fc.record({
   sharpness: fc.nat(10).map((steps) => steps / 10),
 });
 
-it('picks as the formula says, wherever the slider has been before', () => {
+it('picks as the formula says, however many pairs have been measured beforehand', () => {
   const slides = fc.array(fc.integer({ min: 1, max: 100 }), { minLength: 1, maxLength: 3 });
   fc.assert(
-    fc.property(fc.array(anyScores, { maxLength: 16, size: 'max' }), slides, (scores, diversities) => {
-      const candidates = bestFirst(scores.map((fixed, i) => aJudgedPhoto(`${i}`, {}, fixed)));
-      const table = atOnce(noveltyTable(candidates));
-      for (const w of diversities.map((diversity) => diversity / 100)) {
-        expect(idsOf(weightedOrder(candidates, table, w))).toEqual(idsOf(byTheFormula(candidates, w)));
-      }
-    }),
+    fc.property(
+      fc.array(anyScores, { maxLength: 16, size: 'max' }),
+      slides,
+      fc.nat(20),
+      (scores, diversities, filled) => {
+        const candidates = bestFirst(scores.map((fixed, i) => aJudgedPhoto(`${i}`, {}, fixed)));
+        const table = atOnce(noveltyTable(candidates));
+        atOnce(table.fill(filled));
+        for (const w of diversities.map((diversity) => diversity / 100)) {
+          expect(idsOf(weightedOrder(candidates, table, w))).toEqual(idsOf(byTheFormula(candidates, w)));
+        }
+      },
+    ),
     { seed: 7, numRuns: 100 },
+  );
+});
+
+it('measures all pairs exactly, even of prints that are opposites', () => {
+  const print = fc.int8Array({ min: -28, max: 28, minLength: 64, maxLength: 64 });
+  const extremes = [28, -28, 28, 28, -28, -28].map((value) => new Int8Array(64).fill(value));
+  const photos = [...extremes, ...fc.sample(print, { seed: 7, numRuns: 40 })].map((featurePrint) =>
+    aJudgedPhoto('any', {}, { featurePrint }),
+  );
+  expect([...squaresToEarlier(photos.map(({ analysis }) => analysis.featurePrint))]).toEqual(
+    photos.map((photo, i) => photos.slice(0, i).map((earlier) => squaresBetween(photo, earlier))),
   );
 });
 

@@ -1,11 +1,12 @@
 import { gapAt, LEADING_LENGTH, squaresAt, sumOfSquares } from '../likeness/distance';
 import type { JudgedPhoto } from '../model/analysis';
 import { each, type Work } from '../work/slices';
+import { squaresToEarlier } from './allPairs';
 
 /** Half of all pairs of unrelated photos are this far apart. Rewarding more would favour oddities over quality. */
 const WHOLLY_NEW_AT = 0.8;
 /** The distinct shots of a long trip. Of a larger source, the best are tabled. */
-const MOST_TABLED = 1_500;
+const MOST_TABLED = 2_000;
 const LEVELS = 255;
 
 /** Distances stay sums of squares here, which spares a root for each pair. */
@@ -24,11 +25,12 @@ export interface Nearness {
   comparedWith: number;
 }
 
-/** Compares candidates, by their indexes. It remembers each pair, so that the slider need not measure again. */
+/** Compares candidates, by their indexes. */
 export interface NoveltyTable {
   /** Goes on through `chosen` until one is nearer than any before, and says whether one was. */
   findNearer(nearness: Nearness, chosen: readonly number[]): boolean;
-  fill(): Work<void>;
+  /** Measures all pairs among the first `count` candidates, which is far quicker than pair by pair. */
+  fill(count: number): Work<void>;
 }
 
 export function* noveltyTable(candidates: readonly JudgedPhoto[]): Work<NoveltyTable> {
@@ -38,25 +40,28 @@ export function* noveltyTable(candidates: readonly JudgedPhoto[]): Work<NoveltyT
     prints.push(featurePrint);
     length = Math.min(length, featurePrint.length);
   });
-  const tabled = Math.min(prints.length, MOST_TABLED);
-  // Each pair is at least this far apart. Measuring stops as soon as a photo is seen not to be the nearest.
-  const floors = Array.from({ length: tabled }, () => new Uint16Array(tabled));
+  const tabled = prints.slice(0, MOST_TABLED).map((print) => print.subarray(0, length));
+  const unfilled = squaresToEarlier(tabled);
+  const table: Uint16Array[] = [];
 
-  function measure(a: number, b: number, limit: number): number {
-    const squares = sumOfSquares(prints[a]!, prints[b]!, 0, length, limit);
-    if (a < tabled && b < tabled) floors[a]![b] = floors[b]![a] = squares < WHOLLY_NEW ? squares : WHOLLY_NEW;
-    return squares;
+  function addRow(toEarlier: readonly number[]): void {
+    const [row, index, most] = [new Uint16Array(tabled.length), table.length, WHOLLY_NEW];
+    for (let other = 0; other < index; other++) {
+      const squares = toEarlier[other]!;
+      row[other] = table[other]![index] = squares < most ? squares : most;
+    }
+    table.push(row);
   }
 
   return {
     findNearer(nearness, chosen) {
       const { index, squares: nearest } = nearness;
-      const known = floors[index];
-      const knownBelow = known ? tabled : 0;
+      const row = table[index];
+      const knownBelow = row ? table.length : 0;
       for (let i = nearness.comparedWith, end = chosen.length; i < end; i++) {
         const other = chosen[i]!;
-        if (other < knownBelow && known![other]! >= nearest) continue;
-        const squares = measure(index, other, nearest);
+        const squares =
+          other < knownBelow ? row![other]! : sumOfSquares(prints[index]!, prints[other]!, 0, length, nearest);
         if (squares >= nearest) continue;
         nearness.squares = squares;
         nearness.comparedWith = i + 1;
@@ -65,9 +70,11 @@ export function* noveltyTable(candidates: readonly JudgedPhoto[]): Work<NoveltyT
       nearness.comparedWith = chosen.length;
       return false;
     },
-    *fill() {
-      for (let a = 1; a < tabled; a++) {
-        for (let b = 0; b < a; b++) measure(a, b, WHOLLY_NEW);
+    *fill(count) {
+      while (table.length < count) {
+        const next = unfilled.next();
+        if (next.done) return;
+        addRow(next.value);
         yield;
       }
     },

@@ -13,6 +13,7 @@ import { leadOf, tiersOf } from './tiers';
 import { weightedOrder } from './weightedOrder';
 
 const DIVERSITY_OF_MIX = { best: 0, balanced: 50, story: null } as const;
+const COMPARED_ON_OPENING = 1_000;
 
 export interface Candidate {
   judged: JudgedPhoto;
@@ -33,9 +34,9 @@ export interface Picker {
   find(id: AssetId): Candidate | undefined;
   /** In capture order. More than `size` only where the pinned-in photos outnumber it. */
   pick(choice: Choice): AssetId[];
-  /** Optional work after which `pick` is quick for this choice. */
+  /** Optional work after which `pick` is quick for this choice, and for any choice among 1,000 photos. */
   prepare(choice: Choice): Work<void>;
-  /** Optional work for idle time, after which the slider is quick at any size. */
+  /** Optional work for idle time, which does the same for a larger source. */
   warmUp(): Work<void>;
 }
 
@@ -106,9 +107,10 @@ export function* createPicker({ photos, sets }: Pick<Survey, 'photos' | 'sets'>)
       return Array.from(indexes, (index) => photos[index]!.photo.assetId);
     },
     *prepare(choice) {
+      yield* novelty.fill(COMPARED_ON_OPENING);
       const order = orderFor(choice)[Symbol.iterator]();
       for (let count = 0; count < choice.size && !order.next().done; count++) yield;
     },
-    warmUp: novelty.fill,
+    warmUp: () => novelty.fill(leads.length),
   };
 }
