@@ -24,7 +24,7 @@ interface Cell {
   bottom: number;
 }
 
-interface Edges {
+export interface Edges {
   slopes: number[];
   bends: number[];
 }
@@ -37,8 +37,12 @@ export function measurePixels(preview: RgbImage): PixelMeasurements {
   const tilesIn = (length: number): number => Math.max(1, Math.round((TILES_ALONG * length) / longerSide));
   const grid = { columns: tilesIn(preview.width), rows: tilesIn(preview.height) };
   const tiles = cellsOf(preview, grid);
-  const grey = { greys: greysOf(preview), width: preview.width, height: preview.height };
+  const grey = inGrey(preview);
   return { thumbnail: thumbnailOf(preview), longerSide, ...grid, ...tonesOf(grey, tiles), ...edgesOf(grey, tiles) };
+}
+
+export function measureEdges(image: RgbImage, grid: Grid): Edges {
+  return edgesOf(inGrey(image), cellsOf(image, grid));
 }
 
 /** Every cell holds a pixel, however small the picture. */
@@ -59,12 +63,12 @@ function thumbnailOf({ data, width, height }: RgbImage): Uint8Array {
   return new Uint8Array(toSquare(data, width, height, THUMBNAIL_SIDE).map(Math.round));
 }
 
-function greysOf({ data, width, height }: RgbImage): Uint8Array {
+function inGrey({ data, width, height }: RgbImage): GreyImage {
   const greys = new Uint8Array(width * height);
   for (let i = 0, at = 0; i < greys.length; i++, at += 3) {
     greys[i] = (77 * data[at]! + 150 * data[at + 1]! + 29 * data[at + 2]! + 128) >> 8;
   }
-  return greys;
+  return { greys, width, height };
 }
 
 function countGreys({ greys, width }: GreyImage, { left, right, top, bottom }: Cell, counts: Int32Array): void {

@@ -4,7 +4,8 @@ import { Cancelled } from '@photo-cleaner/core/work/slices';
 import type { ImageFile } from '../images/imageFile';
 import { openImage } from '../images/openImage';
 import { fromRgb } from '../images/pixels';
-import { analyzeImage, usableThumbnail } from './analyzeImage';
+import { usableThumbnail } from '../images/thumbnail';
+import { analyzeImage } from './analyzeImage';
 import { unanalysable } from './unanalysable';
 
 const JPEG_QUALITY = 84;

@@ -5,6 +5,7 @@ import { checkedByteSize } from './limits';
 import { openStandard } from './openStandard';
 import { openRaw } from './raw/openRaw';
 import type { Size } from './size';
+import type { Thumbnail } from './thumbnail';
 import { UnreadableImage } from './unreadableImage';
 
 export interface OpenImage {
@@ -12,8 +13,7 @@ export interface OpenImage {
   size: Size;
   /** At the size that `fitted` gives. */
   decode(longerSide: number): Promise<RgbImage>;
-  /** The small rendering that a file carries where the picture itself is slow to decode. */
-  thumbnail?(longerSide: number): Promise<RgbImage | null>;
+  thumbnail?(longerSide: number): Promise<Thumbnail | null>;
 }
 
 /** A scan of many pages must not be judged, and then deleted, by its first. */

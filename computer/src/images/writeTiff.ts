@@ -20,7 +20,7 @@ interface Field {
   bytes: Buffer;
 }
 
-function integers(values: readonly number[], width: 2 | 4): Buffer {
+export function integers(values: readonly number[], width: 2 | 4): Buffer {
   const bytes = Buffer.alloc(values.length * width);
   values.forEach((value, i) => bytes.writeUIntBE(value, i * width, width));
   return bytes;

@@ -29,6 +29,15 @@ describe('a HEIC', () => {
     expect(await thumbnailOf('quarters-tiled')).toBeNull();
   });
 
+  it.each([0, 1, 2, 3])('can be put together from its pieces after %i quarter turns', async (turns) => {
+    const bytes = await heicFixture('tiled-with-small-face');
+    bytes[bytes.indexOf('irot') + 4] = turns;
+    const image = await openImage(await fileOf(bytes, 'heic'));
+    const { enlarged, pieces } = (await image.thumbnail!(512))!;
+    const [mosaic, whole] = [await enlarged(1500, pieces), await image.decode(1500)];
+    expect([pieces.length, Buffer.compare(mosaic.data, whole.data)]).toEqual([48, 0]);
+  });
+
   it('is cut short when it lacks its last byte, and not when a phone has appended data', async () => {
     const bytes = await heicFixture('sharp-with-thumbnail');
     const withTrailer = Buffer.concat([bytes, Buffer.from('data that is no box at all')]);

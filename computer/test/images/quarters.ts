@@ -49,7 +49,7 @@ export async function decoded(bytes: Uint8Array, format?: ImageFile['format'], l
   return (await openImage(await fileOf(bytes, format))).decode(longerSide);
 }
 
-/** Our own drawings, encoded with heif-enc, since sharp writes no HEIC. */
+/** Our own drawings, encoded with heif-enc or x265, since sharp writes no HEIC. */
 export function heicFixture(name: string) {
   return readFile(new URL(`../fixtures/heic/${name}.heic`, import.meta.url));
 }

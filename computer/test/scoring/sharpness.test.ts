@@ -1,5 +1,5 @@
 import { BLURRY_BELOW } from '@photo-cleaner/core/cleanup/flaws';
-import { isGlanceEnough } from '@photo-cleaner/core/scoring/glance';
+import { isThumbnailEnough } from '@photo-cleaner/core/scoring/glance';
 import { qualityOf } from '@photo-cleaner/core/scoring/quality';
 import { describe, expect, it } from 'vitest';
 import { disc, garden, person, print, SCENES } from './drawings';
@@ -85,6 +85,6 @@ describe('a glance at a thumbnail', () => {
     [false, 'a blink', [garden() + sitter], { faces: [faceAt(500, 330, 240, 'closed')] }],
     [false, 'eyes that it cannot make out', [garden() + sitter], { faces: [faceAt(500, 330, 240, 'untraced')] }],
   ])('is enough (%s) for %s', async (isEnough, _, layers, camera) => {
-    expect(isGlanceEnough(await shoot(layers, { ...camera, side: 320 }))).toBe(isEnough);
+    expect(isThumbnailEnough(await shoot(layers, { ...camera, side: 320 }))).toBe(isEnough);
   });
 });

@@ -1,32 +1,40 @@
 import type { JudgedPhoto } from '../model/analysis';
+import type { PhotoRef } from '../model/photo';
 import type { OnProgress, Ports } from '../ports';
 import { addTo, groupBy, inBatches } from '../work/collections';
 import { each, inSlices, stopIfCancelled, type Work } from '../work/slices';
-import { remember } from './cache';
+import { remember, type Findings } from './cache';
+import { isAnalysed } from './record';
 
 const HASHED_AT_ONCE = 64;
 
-function* mayBeIdentical(photos: readonly JudgedPhoto[]): Work<JudgedPhoto[]> {
-  const bySize = new Map<number, JudgedPhoto[]>();
-  const candidates: JudgedPhoto[] = [];
-  yield* each(photos, (judged) => addTo(bySize, judged.photo.byteSize, judged));
+/** The photos that are worth hashing. Reading every byte of every photo would double a scan. */
+export function* mayBeIdentical(photos: readonly PhotoRef[]): Work<Set<PhotoRef>> {
+  const bySize = new Map<number, PhotoRef[]>();
+  const candidates = new Set<PhotoRef>();
+  yield* each(photos, (photo) => addTo(bySize, photo.byteSize, photo));
   yield* each(bySize.values(), (sameSize) => {
     if (sameSize.length === 1) return;
-    for (const sameShape of groupBy(sameSize, ({ photo }) => photo.width / photo.height).values()) {
-      if (sameShape.length > 1) sameShape.forEach((judged) => candidates.push(judged));
+    for (const sameShape of groupBy(sameSize, (photo) => photo.width / photo.height).values()) {
+      if (sameShape.length > 1) sameShape.forEach((photo) => candidates.add(photo));
     }
   });
   return candidates;
 }
 
-/** Fills in `contentHash` where it can matter. Reading every byte of every photo would double a scan. */
+/** Fills in `contentHash` for photos that were analysed before another of their size came. */
 export async function addHashes(
-  photos: readonly JudgedPhoto[],
+  photos: ReadonlySet<PhotoRef>,
+  findings: Findings,
   ports: Omit<Ports, 'storage'>,
   signal: AbortSignal | undefined,
   onProgress: OnProgress,
 ): Promise<void> {
-  const unhashed = (await inSlices(mayBeIdentical(photos), signal)).filter(({ analysis }) => !analysis.contentHash);
+  const unhashed: JudgedPhoto[] = [];
+  for (const photo of photos) {
+    const analysis = findings.get(photo);
+    if (analysis && isAnalysed(analysis) && !analysis.contentHash) unhashed.push({ photo, analysis });
+  }
   let done = 0;
   for (const batch of inBatches(unhashed, HASHED_AT_ONCE)) {
     stopIfCancelled(signal);

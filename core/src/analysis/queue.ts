@@ -1,6 +1,6 @@
 import pMap from 'p-map';
 import type { PhotoRef } from '../model/photo';
-import type { Look, Ports } from '../ports';
+import type { Analyzer, Look, Ports } from '../ports';
 import { stopIfCancelled } from '../work/slices';
 import { remember } from './cache';
 import { analysisOf, isAnalysed, type Finding } from './record';
@@ -11,6 +11,8 @@ const SAVE_EVERY_MS = 2_000;
 interface QueueOptions {
   look: Look;
   signal: AbortSignal | undefined;
+  /** Null for a photo that can have no identical copy. */
+  hashOf: (photo: PhotoRef) => Promise<string | null>;
   onFinding: (photo: PhotoRef, finding: Finding) => void;
 }
 
@@ -18,16 +20,29 @@ interface QueueOptions {
 export async function runQueue(
   photos: readonly PhotoRef[],
   ports: Pick<Ports, 'analyzer' | 'cache'>,
-  { look, signal, onFinding }: QueueOptions,
+  { look, signal, hashOf, onFinding }: QueueOptions,
 ): Promise<void> {
   const { analyzer } = ports;
   const unsaved: [PhotoRef, Finding][] = [];
+  const byHash = new Map<string | null, ReturnType<Analyzer['analyze']>>();
   let savedAt = Date.now();
+
+  /** Identical files are decoded once. */
+  async function findingOf(photo: PhotoRef): Promise<Finding> {
+    const hash = await hashOf(photo);
+    let result = byHash.has(hash) ? await byHash.get(hash) : undefined;
+    if (!result || !isAnalysed(result)) {
+      stopIfCancelled(signal);
+      const analysing = analyzer.analyze(photo.assetId, look);
+      if (hash) byHash.set(hash, analysing);
+      result = await analysing;
+    }
+    return isAnalysed(result) ? analysisOf(photo, result, Date.now(), hash) : result;
+  }
 
   async function analyse(photo: PhotoRef): Promise<void> {
     stopIfCancelled(signal);
-    const result = await analyzer.analyze(photo.assetId, look).finally(() => stopIfCancelled(signal));
-    const finding = isAnalysed(result) ? analysisOf(photo, result, Date.now(), null) : result;
+    const finding = await findingOf(photo).finally(() => stopIfCancelled(signal));
     unsaved.push([photo, finding]);
     onFinding(photo, finding);
     if (Date.now() - savedAt < SAVE_EVERY_MS) return;

@@ -1,12 +1,12 @@
 import { findSets } from '../grouping/findSets';
 import { NEAR_DISTANCE } from '../likeness/distance';
 import type { JudgedPhoto } from '../model/analysis';
-import { photosIn, type LookAlikeSet } from '../model/lookAlikes';
+import type { LookAlikeSet, Shot } from '../model/lookAlikes';
 import { inCaptureOrder, type PhotoRef, type SkippedPhoto } from '../model/photo';
 import type { Look, Ports } from '../ports';
 import { each, inSlices, sorted, type Work } from '../work/slices';
 import { recall, type Findings } from './cache';
-import { addHashes } from './hashes';
+import { addHashes, mayBeIdentical } from './hashes';
 import { progressReporter, type Stage, type SurveyProgress } from './progress';
 import { runQueue } from './queue';
 import { isAnalysed } from './record';
@@ -44,12 +44,21 @@ function* sortOut(
   return { judged, skipped, unseen };
 }
 
-/** A glance shows that a photo is fine, but not which of two fine ones is better. */
+function hasResavedCopy({ original, copies }: Shot): boolean {
+  return copies.some(({ analysis }) => !analysis.contentHash || analysis.contentHash !== original.analysis.contentHash);
+}
+
+/** A glance shows that a photo is fine, but not which of two fine ones is better, nor that two files are one picture. */
 function* glancedLookAlikes(sets: readonly LookAlikeSet[], doesRankMatter: RankTest): Work<PhotoRef[]> {
   const glanced: PhotoRef[] = [];
   yield* each(sets, (set) => {
-    if (set.kind === 'single' || !doesRankMatter(set)) return;
-    for (const { photo, analysis } of photosIn(set)) if (analysis.preview === 'glance') glanced.push(photo);
+    const isRanked = set.kind !== 'single' && doesRankMatter(set);
+    for (const shot of set.shots) {
+      if (!isRanked && !hasResavedCopy(shot)) continue;
+      for (const { photo, analysis } of [shot.original, ...shot.copies]) {
+        if (analysis.preview === 'glance') glanced.push(photo);
+      }
+    }
   });
   return glanced;
 }
@@ -65,6 +74,13 @@ export async function survey(
   const progress = progressReporter((a, b) => distance(a.analysis, b.analysis) < NEAR_DISTANCE, onProgress);
   const timeline = await inSlices(sorted(photos, inCaptureOrder), signal);
   const findings = await recall(timeline, ports, signal);
+  const worthHashing = await inSlices(mayBeIdentical(timeline), signal);
+
+  async function hashOf(photo: PhotoRef): Promise<string | null> {
+    const known = findings.get(photo);
+    if (known && isAnalysed(known)) return known.contentHash;
+    return worthHashing.has(photo) ? ((await ports.library.hash([photo.assetId]))[0] ?? null) : null;
+  }
 
   async function analyse(queue: readonly PhotoRef[], look: Look, stage: Stage, total: number): Promise<void> {
     if (queue.length === 0) return;
@@ -73,6 +89,7 @@ export async function survey(
     await runQueue(queue, ports, {
       look,
       signal,
+      hashOf,
       onFinding(photo, finding) {
         if (!findings.has(photo) && isAnalysed(finding)) progress.note({ photo, analysis: finding });
         findings.set(photo, finding);
@@ -87,7 +104,7 @@ export async function survey(
   }
   for (;;) {
     const { judged, skipped } = await inSlices(sortOut(timeline, findings), signal);
-    await addHashes(judged, ports, signal, (hashed) => progress.report('comparing', hashed));
+    await addHashes(worthHashing, findings, ports, signal, (hashed) => progress.report('comparing', hashed));
     const sets = await inSlices(findSets(judged, distance), signal);
     const glanced = await inSlices(glancedLookAlikes(sets, doesRankMatter), signal);
     if (glanced.length === 0) return { photos: judged, sets, skipped };

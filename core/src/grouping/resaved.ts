@@ -1,4 +1,4 @@
-import { haveSameQuarters, resavingError } from '../likeness/resavingError';
+import { haveSameQuarters, resavingError, type Comparison } from '../likeness/resavingError';
 import { isSignature } from '../likeness/signature';
 import type { JudgedPhoto, PhotoAnalysis } from '../model/analysis';
 import { hasSubtype, type PhotoRef } from '../model/photo';
@@ -50,6 +50,8 @@ function mayBeTwoFrames(a: JudgedPhoto, b: JudgedPhoto): boolean {
 /** Blur and blinks are too fine for a signature, and copies are not ranked by score: the worse one might be kept. */
 function scoreDifferently(a: JudgedPhoto, b: JudgedPhoto): boolean {
   if (a.analysis.preview === 'tooSmall' || b.analysis.preview === 'tooSmall') return carryTheSame(a.photo, b.photo);
+  // A glanced photo that seems to have a copy is decoded in full, and compared again.
+  if (a.analysis.preview === 'glance' || b.analysis.preview === 'glance') return false;
   const drift = carryTheSame(a.photo, b.photo) ? SCORE_DRIFT.sharpness : SCORE_DRIFT.sharpnessOfExport;
   if (Math.abs(a.analysis.sharpness - b.analysis.sharpness) > drift) return true;
   const [first, second] = [a.analysis.eyesOpen, b.analysis.eyesOpen];
@@ -71,12 +73,18 @@ export function areSeparateCaptures(a: PhotoRef, b: PhotoRef): boolean {
   return (a.burstId !== null && b.burstId !== null) || haveDifferentCaptureTimes(a, b);
 }
 
+function comparisonOf(a: JudgedPhoto, b: JudgedPhoto): Comparison {
+  const [first, second] = [a.analysis.preview, b.analysis.preview];
+  if (first === 'glance' || second === 'glance') return 'thumbnail';
+  return a.photo.width === b.photo.width && first === 'full' && second === 'full' ? 'sameSize' : 'resized';
+}
+
 /** The cheap part of `copyError`. */
 export function mayBeCopies(a: JudgedPhoto, b: JudgedPhoto): boolean {
   return (
     haveSameShape(a.photo, b.photo) &&
     !areSeparateCaptures(a.photo, b.photo) &&
-    haveSameQuarters(a.analysis.signature, b.analysis.signature)
+    haveSameQuarters(a.analysis.signature, b.analysis.signature, comparisonOf(a, b))
   );
 }
 
@@ -85,6 +93,5 @@ export function copyError(a: JudgedPhoto, b: JudgedPhoto): number {
   if (!mayBeCopies(a, b)) return Infinity;
   if (!canBeToldBySignature(a) || !canBeToldBySignature(b) || mayBeScans(a, b)) return Infinity;
   if (scoreDifferently(a, b) || mayBeTwoFrames(a, b)) return Infinity;
-  const isSameSize = a.photo.width === b.photo.width && a.analysis.preview === 'full' && b.analysis.preview === 'full';
-  return resavingError(a.analysis.signature, b.analysis.signature, isSameSize ? 'sameSize' : 'resized');
+  return resavingError(a.analysis.signature, b.analysis.signature, comparisonOf(a, b));
 }

@@ -1,4 +1,4 @@
-import { QUARTER_TOLERANCE } from '../likeness/resavingError';
+import { WIDEST_QUARTER_GAP } from '../likeness/resavingError';
 import { QUARTERS } from '../likeness/signature';
 import type { JudgedPhoto } from '../model/analysis';
 import { secondInQuarterHour } from './captureTime';
@@ -27,7 +27,7 @@ function cellsAround(signature: Uint8Array): number[] {
   for (let i = 0; i < QUARTERS; i++) {
     const mean = signature[i]!;
     const step =
-      ((mean - QUARTER_TOLERANCE) >> CELL_BITS) + ((mean + QUARTER_TOLERANCE) >> CELL_BITS) - 2 * (mean >> CELL_BITS);
+      ((mean - WIDEST_QUARTER_GAP) >> CELL_BITS) + ((mean + WIDEST_QUARTER_GAP) >> CELL_BITS) - 2 * (mean >> CELL_BITS);
     if (step === 0) continue;
     for (let known = cells.length - 1; known >= 0; known--) cells.push(cells[known]! + (step << (KEY_BITS * i)));
   }

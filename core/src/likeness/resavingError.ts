@@ -1,16 +1,18 @@
 import { isSignature, MOSAIC_START, PATTERN_START, QUARTERS, SIDE } from './signature';
 
-export const QUARTER_TOLERANCE = 1;
-
 /**
  * In levels of 255. Saving again leaves a faint error all over, and resizing adds some along edges. A crop or a
- * filter leaves a larger mean error, and a mark-up one cell far above the mean.
+ * filter leaves a larger mean error, and a mark-up one cell far above the mean. A thumbnail's match only
+ * calls for a closer look, so it may be loose.
  */
 const TOLERANCES = {
-  sameSize: { mean: 0.8, meanPerDetail: 0.007, peak: 2.5, peakPerMean: 4 },
-  resized: { mean: 0.8, meanPerDetail: 0.025, peak: 4, peakPerMean: 5 },
+  sameSize: { quarter: 1, mean: 0.8, meanPerDetail: 0.007, peak: 2.5, peakPerMean: 4, highestPeak: 12 },
+  resized: { quarter: 1, mean: 0.8, meanPerDetail: 0.025, peak: 4, peakPerMean: 5, highestPeak: 12 },
+  thumbnail: { quarter: 2, mean: 2, meanPerDetail: 0.06, peak: 10, peakPerMean: 6, highestPeak: 24 },
 } as const;
-const HIGHEST_PEAK = 12;
+export const WIDEST_QUARTER_GAP = TOLERANCES.thumbnail.quarter;
+
+export type Comparison = keyof typeof TOLERANCES;
 
 /** Frames with less detail than this agree whatever they show. */
 const LEAST_DETAIL = 2.5;
@@ -27,24 +29,25 @@ function detailOf(signature: Uint8Array): number {
   return sum / (CELLS - NEIGHBOUR);
 }
 
-export function haveSameQuarters(a: Uint8Array, b: Uint8Array): boolean {
-  for (let i = 0; i < QUARTERS; i++) if (Math.abs(a[i]! - b[i]!) > QUARTER_TOLERANCE) return false;
+export function haveSameQuarters(a: Uint8Array, b: Uint8Array, comparison: Comparison): boolean {
+  const { quarter } = TOLERANCES[comparison];
+  for (let i = 0; i < QUARTERS; i++) if (Math.abs(a[i]! - b[i]!) > quarter) return false;
   return true;
 }
 
 /** The mean error between two signatures, or infinity where saving the picture again cannot explain it. */
-export function resavingError(a: Uint8Array, b: Uint8Array, sizes: keyof typeof TOLERANCES): number {
-  if (!isSignature(a) || !isSignature(b) || !haveSameQuarters(a, b)) return Infinity;
+export function resavingError(a: Uint8Array, b: Uint8Array, comparison: Comparison): number {
+  if (!isSignature(a) || !isSignature(b) || !haveSameQuarters(a, b, comparison)) return Infinity;
+  const allowed = TOLERANCES[comparison];
   let sum = 0;
   let peak = 0;
   for (let i = MOSAIC_START; i < PATTERN_START; i++) {
     const error = Math.abs(a[i]! - b[i]!);
-    if (error > HIGHEST_PEAK) return Infinity;
+    if (error > allowed.highestPeak) return Infinity;
     if (error > peak) peak = error;
     sum += error;
   }
   const mean = sum / CELLS;
-  const allowed = TOLERANCES[sizes];
   if (peak > allowed.peak + allowed.peakPerMean * mean) return Infinity;
   const detail = Math.min(detailOf(a), detailOf(b));
   return detail >= LEAST_DETAIL && mean <= allowed.mean + allowed.meanPerDetail * detail ? mean : Infinity;

@@ -57,7 +57,7 @@ function bestPatch(region: readonly Tile[], crispness: readonly number[]): numbe
 }
 
 /** The subject is seldom at the rim, unless the middle is empty. */
-function rimHandicaps(scene: readonly Tile[]): number[] {
+export function rimHandicaps(scene: readonly Tile[]): number[] {
   const offCentre = scene.map(({ x, y }) => (x - 0.5) * (x - 0.5) + (y - 0.5) * (y - 0.5));
   const least = Math.min(...offCentre);
   return offCentre.map((squared) => RIM_HANDICAP * (squared - least));

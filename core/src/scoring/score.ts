@@ -9,7 +9,7 @@ import { sharpnessOf } from './sharpness';
 import { tilesOf } from './tiles';
 
 /** Raised whenever the same photo would score differently, so that cached scores are made again. */
-export const SCORING_REVISION = 5;
+export const SCORING_REVISION = 6;
 
 export function score({ preview, pixels, faces: measuredFaces, salientBox, featurePrint }: Measurements): PhotoScores {
   const tiles = tilesOf(pixels);

@@ -55,6 +55,13 @@ describe('what is a copy', () => {
     expect(copiesAmong(original, file('export', fields))).toEqual(['export']);
   });
 
+  it('suspects an export where a thumbnail is only roughly like it, but not where the picture is', () => {
+    const rough = { signature: signature.map((level, i) => (i < QUARTERS ? level + 2 : level)), sharpness: 0.4 };
+    const sent = file('export', SENT);
+    expect(copiesAmong(file('heic', {}, { ...rough, preview: 'glance' }), sent)).toEqual(['export']);
+    expect(copiesAmong(file('heic', {}, rough), sent)).toEqual([]);
+  });
+
   it.each<[string, Fields, FixedScores]>([
     ['taken a second later', { ...SMALL, createdAt: NOON + 1420, utcOffset: 120 }, {}],
     ['taken later in the same second', { ...SMALL, createdAt: NOON + 720, utcOffset: 120 }, {}],

@@ -1,4 +1,7 @@
+import type { Box } from '@photo-cleaner/core/model/analysis';
 import { distanceBetween, type Point } from '@photo-cleaner/core/scoring/faceMeasurement';
+import { boxOf } from '../../images/rectangles';
+import { longerSideOf, type Size } from '../../images/size';
 import type { RgbImage } from '../rgbImage';
 import { runModel } from './models';
 import { angleOf, pointIn, regionAt } from './region';
@@ -30,6 +33,10 @@ const FAINT_GROWTH = 1.25;
 
 export function isSameFace(a: Detection, b: Detection): boolean {
   return distanceBetween(a.centre, b.centre) < Math.max(a.size, b.size) / 2;
+}
+
+export function boxAround({ centre, size }: Detection, frame: Size): Box {
+  return boxOf({ left: centre.x - size / 2, top: centre.y - size / 2, width: size, height: size }, frame);
 }
 
 function likelyAnchors(logits: Float32Array): number[] {
@@ -64,4 +71,8 @@ export async function detectFaces(image: RgbImage, centre: Point, side: number):
     if (!distinct.some((known) => isSameFace(known, next) && next.size < 1.5 * known.size)) distinct.push(next);
   }
   return distinct;
+}
+
+export function detectInWhole(image: RgbImage): Promise<Detection[]> {
+  return detectFaces(image, { x: image.width / 2, y: image.height / 2 }, longerSideOf(image));
 }

@@ -45,10 +45,10 @@ function besideFaces(faces: readonly Detection[], width: number, side: number): 
 }
 
 /** The faces that the detector and the mesh agree on. */
-export async function findFaces(image: RgbImage): Promise<FoundFace[]> {
+export async function findFaces(image: RgbImage, inWhole: readonly Detection[]): Promise<FoundFace[]> {
   const faces: FoundFace[] = [];
-  const search = async (middle: Point, side: number): Promise<void> => {
-    for (const detection of (await detectFaces(image, middle, side)).slice(0, MOST_CANDIDATES)) {
+  const check = async (candidates: readonly Detection[]): Promise<void> => {
+    for (const detection of candidates.slice(0, MOST_CANDIDATES)) {
       if (faces.some((face) => isSameFace(face, detection))) continue;
       const mesh = await meshAt(image, detection, detection.angle);
       const confidence = confidenceOf(detection, mesh);
@@ -60,11 +60,11 @@ export async function findFaces(image: RgbImage): Promise<FoundFace[]> {
   };
 
   const whole = longerSideOf(image);
-  await search({ x: image.width / 2, y: image.height / 2 }, whole);
+  await check(inWhole);
   // One small face suggests others that were too small to find.
   if (faces.some(({ size }) => size < GROUP_FACES_BELOW * whole)) {
     const side = HALF_WITH_OVERLAP * whole;
-    for (const middle of besideFaces(faces, image.width, side)) await search(middle, side);
+    for (const middle of besideFaces(faces, image.width, side)) await check(await detectFaces(image, middle, side));
   }
   return faces;
 }

@@ -3,6 +3,7 @@ import { EYE_SQUARE_SIDE, visibilityIn } from '@photo-cleaner/core/scoring/eyeVi
 import { distanceBetween, type FaceMeasurement, type Point } from '@photo-cleaner/core/scoring/faceMeasurement';
 import { longerSideOf } from '../../images/size';
 import type { RgbImage } from '../rgbImage';
+import { boxAround, detectInWhole, type Detection } from './detectFaces';
 import { findFaces, type FoundFace } from './findFaces';
 import { fitMesh, poseOf, regionAround } from './mesh';
 import { angleOf, midpoint, mirrored, regionAt, scaled, type Region } from './region';
@@ -21,9 +22,9 @@ function tracingOf(image: RgbImage, outlines: Outlines): Pick<FaceMeasurement, '
   return { eyes: outlines.map((outline) => ({ outline })), visibility: visibilityIn(square) };
 }
 
-async function firstLook(image: RgbImage, { centre, size, mesh, confidence }: FoundFace): Promise<FaceMeasurement> {
-  const [width, height] = [size / image.width, size / image.height];
-  const box = { x: centre.x / image.width - width / 2, y: centre.y / image.height - height / 2, width, height };
+async function firstLook(image: RgbImage, face: FoundFace): Promise<FaceMeasurement> {
+  const { size, mesh, confidence } = face;
+  const box = boxAround(face, image);
   return { box, widthInPixels: size, confidence, ...poseOf(mesh), ...tracingOf(image, await traceEyes(mesh)) };
 }
 
@@ -41,8 +42,9 @@ async function carefulLook(image: RgbImage, region: Region): Promise<Partial<Fac
 export async function measureFaces(
   preview: RgbImage,
   closer: (longerSide: number) => Promise<RgbImage>,
+  candidates?: readonly Detection[],
 ): Promise<FaceMeasurement[]> {
-  const found = await findFaces(preview);
+  const found = await findFaces(preview, candidates ?? (await detectInWhole(preview)));
   const faces: FaceMeasurement[] = [];
   for (const face of found) faces.push(await firstLook(preview, face));
 

@@ -1,5 +1,6 @@
 import type { RgbImage } from '../../analyzer/rgbImage';
 import { checkPixels } from '../limits';
+import { copy, type Corner, type Rectangle } from '../rectangles';
 import { UnreadableImage } from '../unreadableImage';
 import type { Picture } from './heifPictures';
 import { HeifScope } from './libheif';
@@ -7,6 +8,15 @@ import { HeifScope } from './libheif';
 const RGB = 1;
 const INTERLEAVED = 10;
 const TILING_BYTES = 128;
+
+export interface Tile {
+  /** In the upright picture. */
+  place: Rectangle;
+  /** The part of the tile that lies there. The rest overhangs. */
+  shown: Rectangle;
+  /** Null where the picture is decoded in one piece. */
+  inGrid: [column: number, row: number] | null;
+}
 
 /** How tiles cover one side of the upright picture. */
 interface Axis {
@@ -47,33 +57,42 @@ function spanOf({ length, tileLength, lead }: Axis, tile: number): { start: numb
   return { start, hidden, shown: Math.min(tileLength - hidden, length - start) };
 }
 
-function decodeStrip({ lib }: HeifScope, picture: Picture, across: Axis, down: Axis, row: number): RgbImage {
-  const rows = spanOf(down, row);
-  const data = new Uint8Array(across.length * rows.shown * 3);
-  for (let column = 0; column < across.tiles; column++) {
-    const columns = spanOf(across, column);
-    const scope = new HeifScope(lib);
-    const tile = scope.create((error, out) => {
-      if (across.tiles * down.tiles === 1) lib._heif_decode_image(error, picture, out, RGB, INTERLEAVED, 0);
-      else lib._heif_image_handle_decode_image_tile(error, picture, out, RGB, INTERLEAVED, 0, column, row);
-    }, lib._heif_image_release);
-    const isWhole =
-      lib._heif_image_get_width(tile, INTERLEAVED) >= columns.hidden + columns.shown &&
-      lib._heif_image_get_height(tile, INTERLEAVED) >= rows.hidden + rows.shown;
-    if (!isWhole) throw new UnreadableImage();
-    const stride = scope.allocate(4);
-    const plane = lib._heif_image_get_plane_readonly2(tile, INTERLEAVED, stride);
-    for (let y = 0; y < rows.shown; y++) {
-      const line = plane + (rows.hidden + y) * scope.word(stride) + columns.hidden * 3;
-      data.set(scope.bytes(line, columns.shown * 3), (y * across.length + columns.start) * 3);
-    }
-    scope.close();
-  }
-  return { data, width: across.length, height: rows.shown };
+/** Row after row. */
+export function tilesOf(scope: HeifScope, picture: Picture): Tile[][] {
+  const [across, down] = axesOf(scope, picture);
+  const isWholePicture = across.tiles * down.tiles === 1;
+  return Array.from({ length: down.tiles }, (_, row) =>
+    Array.from({ length: across.tiles }, (_, column) => {
+      const [x, y] = [spanOf(across, column), spanOf(down, row)];
+      const size = { width: x.shown, height: y.shown };
+      return {
+        place: { left: x.start, top: y.start, ...size },
+        shown: { left: x.hidden, top: y.hidden, ...size },
+        inGrid: isWholePicture ? null : [column, row],
+      };
+    }),
+  );
 }
 
-/** The upright picture from top to bottom, a row of tiles at a time, so that the decoder's memory stays small. */
-export function* stripsOf(scope: HeifScope, picture: Picture): Generator<RgbImage> {
-  const [across, down] = axesOf(scope, picture);
-  for (let row = 0; row < down.tiles; row++) yield decodeStrip(scope, picture, across, down, row);
+/** Writes the tile to `target` of `canvas`. A tile at a time keeps the decoder's memory small. */
+export function decodeTile(
+  { lib }: HeifScope,
+  picture: Picture,
+  { shown, inGrid }: Tile,
+  canvas: RgbImage,
+  target: Corner,
+): void {
+  const scope = new HeifScope(lib);
+  const tile = scope.create((error, out) => {
+    if (inGrid) lib._heif_image_handle_decode_image_tile(error, picture, out, RGB, INTERLEAVED, 0, ...inGrid);
+    else lib._heif_decode_image(error, picture, out, RGB, INTERLEAVED, 0);
+  }, lib._heif_image_release);
+  const width = lib._heif_image_get_width(tile, INTERLEAVED);
+  const height = lib._heif_image_get_height(tile, INTERLEAVED);
+  if (width < shown.left + shown.width || height < shown.top + shown.height) throw new UnreadableImage();
+  const stride = scope.allocate(4);
+  const plane = lib._heif_image_get_plane_readonly2(tile, INTERLEAVED, stride);
+  const rowBytes = scope.word(stride);
+  copy({ data: scope.bytes(plane, rowBytes * height), width, height }, shown, canvas, target);
+  scope.close();
 }
