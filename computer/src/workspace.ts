@@ -1,6 +1,7 @@
 import type { Ports } from '@photo-cleaner/core/ports';
 import envPaths from 'env-paths';
 import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { realpath, stat } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { createComputerAnalyzer, type ComputerAnalyzer } from './analyzer/computerAnalyzer';
@@ -18,6 +19,8 @@ export interface Workspace extends Ports {
   library: LibraryWithDrops;
   analyzer: ComputerAnalyzer;
   thumbnailFolder: string;
+  /** Before a first scan, lets the analyser start while the folder is being listed. */
+  expectScan(): void;
 }
 
 export interface DataFolders {
@@ -63,12 +66,17 @@ export async function openWorkspace(
     cache: fileCache(join(cache, 'dropped'), warn),
   });
   const library = withDroppedFiles({ library: folder, root }, { library: drops, root: dropRoot });
+  const analyses = join(cache, 'analysis');
+  const analyzer = createComputerAnalyzer(library.imageFile);
   return {
     root,
     library,
     storage,
-    cache: fileCache(join(cache, 'analysis'), warn),
-    analyzer: createComputerAnalyzer(library.imageFile),
+    cache: fileCache(analyses, warn),
+    analyzer,
     thumbnailFolder: join(cache, 'thumbnails'),
+    expectScan() {
+      if (!existsSync(analyses)) analyzer.warmUp();
+    },
   };
 }

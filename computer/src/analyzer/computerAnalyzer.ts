@@ -10,6 +10,8 @@ import { createWorkerPool, PoolFailure, THREADS } from './workerPool';
 export interface ComputerAnalyzer extends Analyzer {
   /** An upright JPEG with no metadata. */
   render(id: AssetId, longerSide: number): Promise<Uint8Array>;
+  /** Has the threads load their libraries now. What fails here fails again, and is told, with the first photo. */
+  warmUp(): void;
   close(): Promise<void>;
 }
 
@@ -50,6 +52,10 @@ export function createComputerAnalyzer(
       const file = await imageFile(id);
       if (!file) throw new Error(GONE.cause);
       return pool.run('render', { file, longerSide });
+    },
+
+    warmUp() {
+      for (let thread = 0; thread < THREADS; thread++) pool.run('warmUp', undefined).catch(() => {});
     },
 
     async close() {

@@ -101,22 +101,26 @@ function tonesOf(image: GreyImage, tiles: Cell[]): Tones {
   return { histogram, darkest, medians, brightest };
 }
 
+/** Most of the pass is spent here. Squares are quicker than `Math.abs`, and `| 0` spares the checks for overflow. */
 function addEdge({ greys, width }: GreyImage, { left, right, top, bottom }: Cell, step: number, edges: Edges): void {
+  const reach = step | 0;
   let steepest = 0;
   let mostBent = 0;
   for (let y = top; y < bottom; y++) {
     // A chessboard's half of the pixels judges as well as all of them.
-    for (let i = y * width + left + (y & 1), end = y * width + right; i < end; i += 2) {
-      const a = greys[i - step]!;
-      const b = greys[i + step]!;
-      const slope = Math.abs(a - b);
-      const bend = Math.abs(a + b - 2 * greys[i]!);
-      if (slope > steepest) steepest = slope;
-      if (bend > mostBent) mostBent = bend;
+    for (let i = (y * width + left + (y & 1)) | 0, end = (y * width + right) | 0; i < end; i = (i + 2) | 0) {
+      const a = greys[(i - reach) | 0]!;
+      const b = greys[(i + reach) | 0]!;
+      const slope = a - b;
+      const bend = a + b - 2 * greys[i]!;
+      const slopeSquared = Math.imul(slope, slope);
+      const bendSquared = Math.imul(bend, bend);
+      if (slopeSquared > steepest) steepest = slopeSquared;
+      if (bendSquared > mostBent) mostBent = bendSquared;
     }
   }
-  edges.slopes.push(steepest);
-  edges.bends.push(mostBent);
+  edges.slopes.push(Math.sqrt(steepest));
+  edges.bends.push(Math.sqrt(mostBent));
 }
 
 function edgesOf(image: GreyImage, tiles: Cell[]): Edges {

@@ -2,10 +2,12 @@ import type { PhotoScores } from '@photo-cleaner/core/model/analysis';
 import type { Look, Unanalysable } from '@photo-cleaner/core/ports';
 import { Cancelled } from '@photo-cleaner/core/work/slices';
 import type { ImageFile } from '../images/imageFile';
+import { loadSharp } from '../images/loadSharp';
 import { openImage } from '../images/openImage';
 import { fromRgb } from '../images/pixels';
 import { usableThumbnail } from '../images/thumbnail';
 import { analyzeImage } from './analyzeImage';
+import { loadModel } from './faces/models';
 import { unanalysable } from './unanalysable';
 
 const JPEG_QUALITY = 84;
@@ -26,6 +28,11 @@ export interface RenderTask {
 
 /** The pool's first task, so that a worker that cannot load is not taken for a bad photo. */
 export function ready(): void {}
+
+export async function warmUp(): Promise<void> {
+  await loadSharp();
+  await loadModel('detector');
+}
 
 export async function analyze({ file, look, cancelled }: AnalyzeTask): Promise<PhotoScores | Unanalysable> {
   try {

@@ -7,6 +7,7 @@ export function surveyFolder(
   workspace: Workspace,
   isWanted: (photo: PhotoRef) => boolean = () => true,
 ): Promise<Survey> {
+  workspace.expectScan();
   return withProgressBar(async (bar) => {
     const listing = await workspace.library.list((progress) => bar.show('Reading', progress));
     const surveyed = await survey(listing.photos.filter(isWanted), workspace, { onProgress: bar.showSurvey });

@@ -36,12 +36,16 @@ async function compile(name: ModelName): Promise<CompiledModel> {
   return loadAndCompile(await readFile(modelFile(`${name}.tflite`)), { accelerator: 'wasm' });
 }
 
-/** A model loads on its first use in each thread. */
+/** Once in each thread. */
+export function loadModel(name: ModelName): Promise<CompiledModel> {
+  return (compiled[name] ??= compile(name));
+}
+
 export async function runModel<Outputs extends Float32Array[]>(
   name: ModelName,
   values: Float32Array<ArrayBuffer>,
 ): Promise<Outputs> {
-  const model = await (compiled[name] ??= compile(name));
+  const model = await loadModel(name);
   const input = new Tensor(values, model.getInputDetails()[0]!.shape);
   const outputs = await model.run(input).finally(() => input.delete());
   const results = outputs.map((output) => output.toTypedArray());

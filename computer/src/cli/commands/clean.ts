@@ -57,6 +57,7 @@ function resultText({ sweep }: DeleteOutcome): string {
 }
 
 export async function clean(workspace: Workspace, options: CleanOptions): Promise<void> {
+  workspace.expectScan();
   const open = await withProgressBar((bar) =>
     findClutter(setupOf(options), workspace, {
       limits: NO_LIMITS,
