@@ -63,13 +63,15 @@ function thumbnailOf({ data, width, height }: RgbImage): Uint8Array {
   return new Uint8Array(toSquare(data, width, height, THUMBNAIL_SIDE).map(Math.round));
 }
 
-function inGrey({ data, width, height }: RgbImage): GreyImage {
+function greysOf({ data, width, height }: RgbImage): Uint8Array {
   const greys = new Uint8Array(width * height);
   for (let i = 0, at = 0; i < greys.length; i++, at += 3) {
     greys[i] = (77 * data[at]! + 150 * data[at + 1]! + 29 * data[at + 2]! + 128) >> 8;
   }
-  return { greys, width, height };
+  return greys;
 }
+
+const inGrey = (image: RgbImage): GreyImage => ({ greys: greysOf(image), width: image.width, height: image.height });
 
 function countGreys({ greys, width }: GreyImage, { left, right, top, bottom }: Cell, counts: Int32Array): void {
   counts.fill(0);
