@@ -22,15 +22,8 @@ const NO_BROWSER = 'No Chrome or Chromium was found. Install one, or set CHROME_
 export const lacksBrowser = !browserPath && !process.env.CI;
 if (lacksBrowser) console.warn(`The browser tests are skipped. ${NO_BROWSER}`);
 
-/** The real app in Chromium, on a copy of the sample library unless `fill` makes the folder. */
-export async function openApp(
-  options: BrowserContextOptions = PHONE,
-  fill: (folder: string) => unknown = copySampleLibrary,
-) {
+export async function openPage(url: string, options: BrowserContextOptions) {
   if (!browserPath) throw new Error(NO_BROWSER);
-  const computer = aComputer();
-  await fill(computer.photos);
-  const server = await computer.serve();
   const browser = await chromium.launch({ executablePath: browserPath, args: ['--disable-gpu', '--disable-quic'] });
   const page = await (await browser.newContext(options)).newPage();
   page.setDefaultTimeout(90_000);
@@ -43,9 +36,21 @@ export async function openApp(
   );
   page.on('request', (request) => {
     const address = new URL(request.url());
-    if (address.protocol !== 'data:' && address.origin !== new URL(server.url).origin) faults.push(address.href);
+    if (address.protocol !== 'data:' && address.origin !== new URL(url).origin) faults.push(address.href);
   });
-  await page.goto(server.url);
+  await page.goto(url);
+  return { page, faults, browser };
+}
+
+/** The real app in Chromium, on a copy of the sample library unless `fill` makes the folder. */
+export async function openApp(
+  options: BrowserContextOptions = PHONE,
+  fill: (folder: string) => unknown = copySampleLibrary,
+) {
+  const computer = aComputer();
+  await fill(computer.photos);
+  const server = await computer.serve();
+  const { page, faults, browser } = await openPage(server.url, options);
 
   async function close() {
     await browser.close();

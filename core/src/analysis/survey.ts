@@ -15,7 +15,6 @@ import { isAnalysed } from './record';
 export interface Survey {
   /** In capture order. */
   photos: readonly JudgedPhoto[];
-  /** Best first. */
   sets: readonly LookAlikeSet[];
   skipped: readonly SkippedPhoto[];
 }

@@ -6,19 +6,18 @@ import { addTo } from '../work/collections';
 import { each, sorted, type Work } from '../work/slices';
 import { collapseCopies } from './collapseCopies';
 import { canBeARetake, nearSets } from './nearSets';
-import { bestFirst, byQuality, entrantsOf, type Entrant, type Standing } from './shotRank';
+import { bestFirst, entrantsOf, type Entrant } from './shotRank';
 
 const burstIdOf = ({ shot }: Entrant): string | null => shot.original.photo.burstId;
 
-/** Puts every photo into exactly one set. Sets come best first, whatever the order of `photos`. */
+/** Puts every photo into exactly one set. The order of `photos` does not matter. */
 export function* findSets(photos: readonly JudgedPhoto[], distance: Distance): Work<LookAlikeSet[]> {
   const timeline = yield* sorted(photos, (a, b) => inCaptureOrder(a.photo, b.photo));
   const entrants = yield* entrantsOf(yield* collapseCopies(timeline));
 
-  const found: (Standing & { set: LookAlikeSet })[] = [];
+  const sets: LookAlikeSet[] = [];
   const addSet = (kind: LookAlikeSet['kind'], ranked: readonly Entrant[]): void => {
-    const { quality, order } = ranked[0]!;
-    found.push({ quality, order, set: { kind, shots: ranked.map(({ shot }) => shot) as [Shot, ...Shot[]] } });
+    sets.push({ kind, shots: ranked.map(({ shot }) => shot) as [Shot, ...Shot[]] });
   };
 
   const bursts = new Map<string | null, Entrant[]>();
@@ -38,8 +37,5 @@ export function* findSets(photos: readonly JudgedPhoto[], distance: Distance): W
     else addSet('single', [entrant]);
   });
   yield* each(yield* nearSets(comparable, distance), (ranked) => addSet(ranked.length > 1 ? 'near' : 'single', ranked));
-
-  const sets: LookAlikeSet[] = [];
-  yield* each(yield* sorted(found, byQuality), ({ set }) => sets.push(set));
   return sets;
 }

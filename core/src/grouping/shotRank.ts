@@ -21,14 +21,8 @@ export function* entrantsOf(timeline: readonly Shot[]): Work<Entrant[]> {
   return entrants;
 }
 
-export type Standing = Pick<Entrant, 'quality' | 'order'>;
-
-export function byQuality(a: Standing, b: Standing): number {
-  return b.quality - a.quality || a.order - b.order;
-}
-
 /** No photo is given up for one whose score is a guess. */
 export function bestFirst(a: Entrant, b: Entrant): number {
-  if (a.isQualityAGuess === b.isQualityAGuess) return byQuality(a, b);
+  if (a.isQualityAGuess === b.isQualityAGuess) return b.quality - a.quality || a.order - b.order;
   return a.isQualityAGuess ? 1 : -1;
 }

@@ -1,4 +1,4 @@
-import { WIDEST_QUARTER_GAP } from '../likeness/resavingError';
+import { widestQuarterGap } from '../likeness/resavingError';
 import { QUARTERS } from '../likeness/signature';
 import type { JudgedPhoto } from '../model/analysis';
 import { secondInQuarterHour } from './captureTime';
@@ -22,12 +22,11 @@ function cellOf(signature: Uint8Array): number {
 }
 
 /** Every cell in which a copy could lie. */
-function cellsAround(signature: Uint8Array): number[] {
+function cellsAround(signature: Uint8Array, gap: number): number[] {
   const cells = [cellOf(signature)];
   for (let i = 0; i < QUARTERS; i++) {
     const mean = signature[i]!;
-    const step =
-      ((mean - WIDEST_QUARTER_GAP) >> CELL_BITS) + ((mean + WIDEST_QUARTER_GAP) >> CELL_BITS) - 2 * (mean >> CELL_BITS);
+    const step = ((mean - gap) >> CELL_BITS) + ((mean + gap) >> CELL_BITS) - 2 * (mean >> CELL_BITS);
     if (step === 0) continue;
     for (let known = cells.length - 1; known >= 0; known--) cells.push(cells[known]! + (step << (KEY_BITS * i)));
   }
@@ -37,11 +36,13 @@ function cellsAround(signature: Uint8Array): number[] {
 /** Narrows a library to the few photos that could be copies of one, by capture time and the brightness of each quarter. */
 export class SignatureIndex {
   private readonly shelves = new Map<number, Map<number, JudgedPhoto[]>>();
+  private holdsAGlance = false;
 
   add(judged: JudgedPhoto): void {
     if (!canBeToldBySignature(judged)) return;
     const { photo, analysis } = judged;
     const cell = cellOf(analysis.signature);
+    this.holdsAGlance ||= analysis.preview === 'glance';
     this.shelve(ANY_TIME, cell, judged);
     this.shelve(photo.hasCameraTime ? secondInQuarterHour(photo) : UNTIMED, cell, judged);
   }
@@ -50,7 +51,8 @@ export class SignatureIndex {
     const found: JudgedPhoto[] = [];
     if (!canBeToldBySignature(judged)) return found;
     const { photo, analysis } = judged;
-    const cells = cellsAround(analysis.signature);
+    const loosest = this.holdsAGlance || analysis.preview === 'glance' ? 'thumbnail' : 'resized';
+    const cells = cellsAround(analysis.signature, widestQuarterGap(loosest));
     const gather = (time: number): void => {
       const shelf = this.shelves.get(time);
       for (let i = 0; shelf && i < cells.length; i++) {

@@ -10,9 +10,10 @@ const TOLERANCES = {
   resized: { quarter: 1, mean: 0.8, meanPerDetail: 0.025, peak: 4, peakPerMean: 5, highestPeak: 12 },
   thumbnail: { quarter: 2, mean: 2, meanPerDetail: 0.06, peak: 10, peakPerMean: 6, highestPeak: 24 },
 } as const;
-export const WIDEST_QUARTER_GAP = TOLERANCES.thumbnail.quarter;
 
 export type Comparison = keyof typeof TOLERANCES;
+
+export const widestQuarterGap = (comparison: Comparison): number => TOLERANCES[comparison].quarter;
 
 /** Frames with less detail than this agree whatever they show. */
 const LEAST_DETAIL = 2.5;
@@ -30,8 +31,8 @@ function detailOf(signature: Uint8Array): number {
 }
 
 export function haveSameQuarters(a: Uint8Array, b: Uint8Array, comparison: Comparison): boolean {
-  const { quarter } = TOLERANCES[comparison];
-  for (let i = 0; i < QUARTERS; i++) if (Math.abs(a[i]! - b[i]!) > quarter) return false;
+  const widest = widestQuarterGap(comparison);
+  for (let i = 0; i < QUARTERS; i++) if (Math.abs(a[i]! - b[i]!) > widest) return false;
   return true;
 }
 

@@ -1,3 +1,5 @@
+import { nextTurn } from './nextTurn';
+
 /** Long work, written to `yield` every few milliseconds so that the screen can be drawn in between. */
 export type Work<Result> = Generator<void, Result, void>;
 
@@ -23,7 +25,7 @@ export function pacer(signal?: AbortSignal): () => Promise<void> | undefined {
   const followsAJob = Math.abs(Date.now() - sliceEnd) <= SLICE_MS;
   if (!followsAJob) sliceEnd = Date.now() + SLICE_MS;
   const rest = async (): Promise<void> => {
-    await new Promise((resume) => setTimeout(resume, 0));
+    await new Promise<void>(nextTurn);
     sliceEnd = Date.now() + SLICE_MS;
   };
   return () => {

@@ -2,6 +2,7 @@ import { findSets } from '../../src/grouping/findSets';
 import { printDistance } from '../../src/likeness/distance';
 import { signatureOf } from '../../src/likeness/signature';
 import type { JudgedPhoto } from '../../src/model/analysis';
+import type { LookAlikeSet } from '../../src/model/lookAlikes';
 import type { Distance } from '../../src/ports';
 import { THUMBNAIL_SIDE } from '../../src/scoring/measurements';
 import { atOnce } from '../../src/work/slices';
@@ -10,11 +11,15 @@ export const byPrint: Distance = (a, b) => printDistance(a.featurePrint, b.featu
 
 export const setsOf = (photos: JudgedPhoto[], distance = byPrint) => atOnce(findSets(photos, distance));
 
-/** Each set as "a=b c": the shots best first, each followed by its copies. */
+const qualityOf = ({ shots }: LookAlikeSet) => shots[0].original.analysis.quality;
+
+/** Each set as "a=b c": sets and shots best first, each shot followed by its copies. */
 export const outline = (...photos: JudgedPhoto[]) =>
-  setsOf(photos).map(({ shots }) =>
-    shots.map(({ original, copies }) => [original, ...copies].map(({ photo }) => photo.assetId).join('=')).join(' '),
-  );
+  setsOf(photos)
+    .sort((a, b) => qualityOf(b) - qualityOf(a))
+    .map(({ shots }) =>
+      shots.map(({ original, copies }) => [original, ...copies].map(({ photo }) => photo.assetId).join('=')).join(' '),
+    );
 
 /** Values from 0 to 1 that are the same for one seed and unrelated for two. */
 export function noise(seed: number, length: number) {

@@ -3,6 +3,7 @@ import { distance } from '@photo-cleaner/core/likeness/distance';
 import type { PhotoScores } from '@photo-cleaner/core/model/analysis';
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import type { Analyzer, Look, Unanalysable } from '@photo-cleaner/core/ports';
+import { nextTurn } from '@photo-cleaner/core/work/nextTurn';
 import DataLoader from 'dataloader';
 import { callLocal } from './callLocal';
 
@@ -15,7 +16,7 @@ export function localAnalyzer({ revision, concurrency }: Pick<Analyzer, 'revisio
     new DataLoader((ids) => callLocal('analyze', [ids, look]), {
       cache: false,
       maxBatchSize: concurrency,
-      batchScheduleFn: afterThisTask,
+      batchScheduleFn: nextTurn,
     });
   const loaders = { quick: loaderFor('quick'), close: loaderFor('close') };
 
@@ -32,13 +33,4 @@ export function localAnalyzer({ revision, concurrency }: Pick<Analyzer, 'revisio
     // With the local process lost, nothing is left to cancel.
     cancel: () => void callLocal('cancelAnalysis', []).catch(() => {}),
   };
-}
-
-function afterThisTask(callback: () => void): void {
-  const { port1, port2 } = new MessageChannel();
-  port1.onmessage = () => {
-    port1.close();
-    callback();
-  };
-  port2.postMessage(null);
 }

@@ -1,0 +1,10 @@
+/** Lets waiting input and drawing go first. A timer would idle for up to 4 ms, and for a second in a hidden tab. */
+export function nextTurn(callback: () => void): void {
+  const { port1, port2 } = new MessageChannel();
+  port1.addEventListener('message', () => {
+    port1.close();
+    callback();
+  });
+  port1.start();
+  port2.postMessage(null);
+}
