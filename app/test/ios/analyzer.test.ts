@@ -11,7 +11,12 @@ const many = (count: number) => Array.from({ length: count }, (_, i) => anAsset(
 
 async function analyseAll(platform: Platform, stop?: AbortController) {
   const { photos } = await platform.library.list();
-  await runQueue(photos, platform, { look: 'close', signal: stop?.signal, onFinding: () => stop?.abort() });
+  await runQueue(photos, platform, {
+    look: 'close',
+    signal: stop?.signal,
+    hashOf: async () => null,
+    onFinding: () => stop?.abort(),
+  });
   return photos;
 }
 

@@ -2,7 +2,7 @@ import type { JudgedPhoto } from '../model/analysis';
 import type { PhotoRef } from '../model/photo';
 import type { OnProgress, Ports } from '../ports';
 import { addTo, groupBy, inBatches } from '../work/collections';
-import { each, inSlices, stopIfCancelled, type Work } from '../work/slices';
+import { each, stopIfCancelled, type Work } from '../work/slices';
 import { remember, type Findings } from './cache';
 import { isAnalysed } from './record';
 

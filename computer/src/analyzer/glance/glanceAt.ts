@@ -5,7 +5,6 @@ import { fromRgb, toRgb } from '../../images/pixels';
 import type { Thumbnail } from '../../images/thumbnail';
 import { measureFaces } from '../faces/measureFaces';
 import { measureScene } from '../measureScene';
-import { PREVIEW_SIDE } from '../pixelPass';
 import { glanceAtFaces } from './glanceAtFaces';
 import { spotChecked, spotsIn } from './spotCheck';
 
