@@ -8,8 +8,8 @@ import { movie } from '../../computer/test/library/appleFiles';
 import { xmpRated } from '../../computer/test/support/photoFiles';
 import { filesIn } from '../../computer/test/support/smallLibrary';
 import { copySampleLibrary } from '../support/sampleLibrary';
-import { accessibilityFaults, lacksBrowser, openApp, PHONE, TABLET, type OpenApp } from './harness';
-import { centreOf, selectionPage, writeFriends } from './selectionPage';
+import { accessibilityFaults, centreOf, lacksBrowser, openApp, PHONE, TABLET, type OpenApp } from './harness';
+import { selectionPage, writeFriends } from './selectionPage';
 
 async function clutteredLibrary(folder: string) {
   await copySampleLibrary(folder);

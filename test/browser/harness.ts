@@ -1,7 +1,7 @@
 import axe from 'axe-core';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
+import { chromium, type BrowserContextOptions, type Locator, type Page } from 'playwright-core';
 import { aComputer } from '../support/program';
 import { copySampleLibrary } from '../support/sampleLibrary';
 
@@ -72,6 +72,11 @@ export async function settled(page: Page) {
     const running = document.getAnimations().filter(({ playState }) => playState === 'running');
     return !isLoading && running.every(({ effect }) => effect?.getTiming().iterations === Infinity);
   });
+}
+
+export async function centreOf(locator: Locator) {
+  const { x, y, width, height } = (await locator.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
 }
 
 /** What axe finds on the screen as it is, in dark and in light. */

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import type { BrowserContextOptions } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { copySampleLibrary } from '../support/sampleLibrary';
-import { accessibilityFaults, lacksBrowser, openApp, PHONE, TABLET, type OpenApp } from './harness';
-import { centreOf, selectionPage, writeFriends } from './selectionPage';
+import { accessibilityFaults, centreOf, lacksBrowser, openApp, PHONE, TABLET, type OpenApp } from './harness';
+import { selectionPage, writeFriends } from './selectionPage';
 
 let app: OpenApp;
 let on: ReturnType<typeof selectionPage>;

@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Locator, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { drawFace, type FaceLook } from '../../computer/src/sample/drawFace';
 
@@ -16,11 +16,6 @@ export async function writeFriends(folder: string) {
     const taken = { IFD2: { DateTimeOriginal: `2023:06:01 12:00:0${second}` } };
     writeFileSync(join(folder, `${eyes}.jpg`), await sharp(Buffer.from(picture)).withExif(taken).jpeg().toBuffer());
   }
-}
-
-export async function centreOf(locator: Locator): Promise<Point> {
-  const { x, y, width, height } = (await locator.boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
 }
 
 export function selectionPage(page: Page) {

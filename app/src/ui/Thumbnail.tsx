@@ -1,5 +1,5 @@
 import type { PhotoRef } from '@photo-cleaner/core/model/photo';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePlatform } from '../platform/PlatformContext';
 import { themedStyles } from './theme';
@@ -18,7 +18,7 @@ interface ThumbnailProps {
 const CROP_ALLOWANCE = 4 / 3;
 
 /** A photo that fills its frame. It is decoration: what is around it carries the label. */
-export function Thumbnail({ photo, size, style }: ThumbnailProps): ReactNode {
+export const Thumbnail = memo(function Thumbnail({ photo, size, style }: ThumbnailProps): ReactNode {
   const styles = useStyles();
   const { PhotoImage } = usePlatform();
   return (
@@ -34,7 +34,7 @@ export function Thumbnail({ photo, size, style }: ThumbnailProps): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   frame: { backgroundColor: colors.fill, overflow: 'hidden', pointerEvents: 'none' },

@@ -29,8 +29,6 @@ export function useReviewer(marks: Marks): Reviewer {
   const listed = useListingWork(useCallback((listing: Listing) => photosAt(places, listing), [places]));
   const photos = listed.status === 'done' ? listed.value : undefined;
   const hasPicture = useCallback(({ section }: ReviewSet) => section !== 'videos' || kind === 'phone', [kind]);
-  return useMemo(
-    () => ({ ...marks, dispatch, hasPicture, photoOf: (id) => photos?.get(id) }),
-    [marks, dispatch, hasPicture, photos],
-  );
+  const photoOf = useCallback((id: AssetId) => photos?.get(id), [photos]);
+  return useMemo(() => ({ ...marks, dispatch, hasPicture, photoOf }), [marks, dispatch, hasPicture, photoOf]);
 }

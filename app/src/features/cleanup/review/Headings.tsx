@@ -3,7 +3,7 @@ import { SECTION_TITLES } from '@photo-cleaner/core/model/options';
 import type { ReviewSet } from '@photo-cleaner/core/model/review';
 import { dayText, localDay } from '@photo-cleaner/core/model/time';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
@@ -11,6 +11,7 @@ import { radius, sizes, space, themedStyles } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { sectionVerdicts, setVerdicts, type Verdicts } from '../actions';
 import { isExtra } from '../sections';
+import { standingOf } from '../standing';
 import { strings } from '../strings';
 import type { Reviewer } from '../useReviewer';
 import type { SectionRow } from './rows';
@@ -84,7 +85,16 @@ interface SetHeadingProps {
   hasCursor: boolean;
 }
 
-export function SetHeading({ set, reviewer, hasCursor }: SetHeadingProps): ReactNode {
+function showTheSame(before: SetHeadingProps, { set, reviewer, hasCursor }: SetHeadingProps): boolean {
+  return (
+    set === before.set &&
+    hasCursor === before.hasCursor &&
+    reviewer.photoOf === before.reviewer.photoOf &&
+    set.items.every((item) => standingOf(item, reviewer) === standingOf(item, before.reviewer))
+  );
+}
+
+export const SetHeading = memo(function SetHeading({ set, reviewer, hasCursor }: SetHeadingProps): ReactNode {
   const styles = useStyles();
   const { marked } = reviewer;
   const best = reviewer.photoOf(set.items[0]!.assetId);
@@ -109,7 +119,7 @@ export function SetHeading({ set, reviewer, hasCursor }: SetHeadingProps): React
       />
     </View>
   );
-}
+}, showTheSame);
 
 const useStyles = themedStyles((colors) => ({
   line: {

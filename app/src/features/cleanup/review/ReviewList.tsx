@@ -22,6 +22,8 @@ interface ReviewListProps {
 }
 
 const UNANCHORED = { disabled: true };
+/** In points. FlashList doubles it in a browser, where every mounted tile makes a tap slower to show. */
+const DRAWN_AHEAD = 250;
 const keyOf = (row: ListRow): string => row.key;
 const kindOf = (row: ListRow): string => row.kind;
 
@@ -76,6 +78,7 @@ export function ReviewList({ list, reviewer, header, onView }: ReviewListProps):
       renderItem={renderRow}
       keyExtractor={keyOf}
       getItemType={kindOf}
+      drawDistance={DRAWN_AHEAD}
       maintainVisibleContentPosition={UNANCHORED}
       ListHeaderComponent={header}
       ListFooterComponent={DiscardButton}

@@ -29,6 +29,22 @@ interface TileProps extends Pick<ListControl, 'point' | 'claimFocus'> {
   onView: (id: AssetId) => void;
 }
 
+interface CornerProps extends Pick<TileProps, 'onView'> {
+  label: string;
+  assetId: AssetId;
+}
+
+const Corner = memo(function Corner({ label, assetId, onView }: CornerProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable label={label} onPress={() => onView(assetId)} aria-hidden tabIndex={-1} style={styles.corner}>
+      <View style={styles.disc}>
+        <Icon icon={Maximize2} size={12} color="onScrim" />
+      </View>
+    </Touchable>
+  );
+});
+
 /** Its props are plain values, so that a tap redraws only the tiles that it changes. */
 export const Tile = memo(function Tile(props: TileProps): ReactNode {
   const { place, caption, name, hasPicture, side, cursor, hasRing, point, claimFocus, onView } = props;
@@ -68,11 +84,7 @@ export const Tile = memo(function Tile(props: TileProps): ReactNode {
             {badge}
             {caption !== null && <TileCaption>{caption}</TileCaption>}
           </PhotoTile>
-          <Touchable {...look} aria-hidden tabIndex={-1} style={styles.corner}>
-            <View style={styles.disc}>
-              <Icon icon={Maximize2} size={12} color="onScrim" />
-            </View>
-          </Touchable>
+          <Corner label={look.label} assetId={item.assetId} onView={onView} />
         </>
       ) : (
         <Touchable {...toggle} ref={view}>
