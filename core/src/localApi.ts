@@ -24,5 +24,6 @@ export interface LocalApi extends Omit<PhotoLibrary, 'list' | 'delete'> {
   adoptDropped(ids: readonly AssetId[]): Promise<PhotoRef[]>;
 }
 
-export type Update = { progress: Progress } | { photos: PhotoRef[] };
+/** Photos come as JSON: built field by field, as MessagePack's decoder does, each takes five times the memory. */
+export type Update = { progress: Progress } | { photosJson: string };
 export type Frame = Update | { result: unknown } | { error: string };

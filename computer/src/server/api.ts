@@ -48,7 +48,7 @@ function localApi(workspace: Workspace, zips: ZipDownloads, send: (update: Updat
     }),
     async list() {
       const { photos, ...rest } = await library.list((progress) => send({ progress }));
-      for (const batch of inBatches(photos, PHOTOS_IN_A_FRAME)) send({ photos: batch });
+      for (const batch of inBatches(photos, PHOTOS_IN_A_FRAME)) send({ photosJson: JSON.stringify(batch) });
       return rest;
     },
     read: library.read,

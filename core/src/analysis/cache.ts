@@ -1,3 +1,4 @@
+import pMap from 'p-map';
 import type { PhotoRef } from '../model/photo';
 import type { Ports } from '../ports';
 import { inBatches } from '../work/collections';
@@ -8,7 +9,9 @@ type CachePorts = Pick<Ports, 'analyzer' | 'cache'>;
 
 export type Findings = Map<PhotoRef, Finding>;
 
-const READ_AT_ONCE = 1_000;
+const READ_AT_ONCE = 500;
+/** In a browser each read is a request, which is answered while the last one is decoded. */
+const READS_UNDER_WAY = 3;
 
 /** What is cached and still holds. */
 export async function recall(
@@ -18,8 +21,9 @@ export async function recall(
 ): Promise<Findings> {
   const findings: Findings = new Map();
   const pace = pacer(signal);
-  for (const batch of inBatches(photos, READ_AT_ONCE)) {
+  async function read(batch: readonly PhotoRef[]): Promise<void> {
     const records = await cache.getMany(batch.map((photo) => photo.assetId));
+    await pace();
     const tooSmall: PhotoRef[] = [];
     batch.forEach((photo, i) => {
       const record = records[i];
@@ -32,8 +36,8 @@ export async function recall(
       const improved = new Set(await analyzer.withBetterPreview(tooSmall.map((photo) => photo.assetId)));
       for (const photo of tooSmall) if (improved.has(photo.assetId)) findings.delete(photo);
     }
-    await pace();
   }
+  await pMap(inBatches(photos, READ_AT_ONCE), read, { concurrency: READS_UNDER_WAY });
   return findings;
 }
 

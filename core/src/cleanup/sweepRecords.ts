@@ -22,7 +22,7 @@ export async function beginReview({ sweep, review }: OpenSweep, storage: Storage
   if (sweep.proposedIds.length === 0) await markSwept(sweep, storage);
   if (review.sets.length === 0) return;
   await saveSweep(sweep, storage);
-  await storedReviews(storage).put(sweep.id, review);
+  await storedReviews(storage).putInSlices(sweep.id, review);
 }
 
 /** What the user kept in it is still remembered. */

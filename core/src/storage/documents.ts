@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import type { Storage } from '../ports';
+import { jsonOf } from '../work/jsonOf';
+import { inSlices } from '../work/slices';
 
 const FORMAT_VERSION = 1;
 const UNREPORTED = 'unreadable.';
@@ -11,11 +13,18 @@ const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown()
 export interface Documents<Data> {
   get(id: string): Promise<Data | null>;
   all(): Promise<Data[]>;
+  /** Starts the write at once, as a closing page needs. */
   put(id: string, data: Data): Promise<void>;
+  /** For data that grows with the library. */
+  putInSlices(id: string, data: Data): Promise<void>;
   remove(id: string): Promise<void>;
 }
 
-function envelopeOf(text: string): z.infer<typeof envelopeSchema> | undefined {
+type Envelope = z.infer<typeof envelopeSchema>;
+
+const enveloped = (data: unknown): Envelope => ({ version: FORMAT_VERSION, data });
+
+function envelopeOf(text: string): Envelope | undefined {
   try {
     return envelopeSchema.parse(JSON.parse(text));
   } catch {
@@ -50,7 +59,8 @@ export function documents<Data>(storage: Storage, kind: string, schema: z.ZodTyp
       const keys = (await storage.keys()).filter((key) => key.startsWith(prefix));
       return (await Promise.all(keys.sort().map(read))).filter((data) => data !== null);
     },
-    put: (id, data) => storage.write(prefix + id, JSON.stringify({ version: FORMAT_VERSION, data })),
+    put: (id, data) => storage.write(prefix + id, JSON.stringify(enveloped(data))),
+    putInSlices: async (id, data) => storage.write(prefix + id, await inSlices(jsonOf(enveloped(data)))),
     remove: (id) => storage.remove(prefix + id),
   };
 }

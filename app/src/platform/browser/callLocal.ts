@@ -26,8 +26,8 @@ export async function callLocal<Name extends keyof LocalApi>(
   values: Parameters<LocalApi[Name]>,
   onUpdate?: (update: Update) => void,
 ): Promise<Awaited<ReturnType<LocalApi[Name]>>> {
-  const body = encode(values).slice();
-  const keepalive = name === 'writeStored' && document.hidden && body.length < KEEPALIVE_BYTES;
+  const body = new Blob([encode(values)]);
+  const keepalive = name === 'writeStored' && document.hidden && body.size < KEEPALIVE_BYTES;
   const response = await fetchLocal(`/api/${name}`, { method: 'POST', body, keepalive });
   const pace = pacer();
   let last: Frame | undefined;

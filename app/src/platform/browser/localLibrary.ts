@@ -8,7 +8,7 @@ export function localLibrary(onChanged: () => void): PhotoLibrary {
     async list(onProgress) {
       const photos: PhotoRef[] = [];
       const rest = await callLocal('list', [], (update) =>
-        'photos' in update ? photos.push(...update.photos) : onProgress?.(update.progress),
+        'photosJson' in update ? photos.push(...JSON.parse(update.photosJson)) : onProgress?.(update.progress),
       );
       return { ...rest, photos };
     },
