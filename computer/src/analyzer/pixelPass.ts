@@ -103,26 +103,39 @@ function tonesOf(image: GreyImage, tiles: Cell[]): Tones {
   return { histogram, darkest, medians, brightest };
 }
 
-/** Most of the pass is spent here. Squares are quicker than `Math.abs`, and `| 0` spares the checks for overflow. */
-function addEdge({ greys, width }: GreyImage, { left, right, top, bottom }: Cell, step: number, edges: Edges): void {
+/**
+ * Most of the pass is spent here, so it takes two steps at a time. Squares are quicker than `Math.abs`, and `| 0`
+ * spares the checks for overflow.
+ */
+function addEdges({ greys, width }: GreyImage, cell: Cell, step: number, nextStep: number, edges: Edges): void {
+  const { left, right, top, bottom } = cell;
   const reach = step | 0;
-  let steepest = 0;
-  let mostBent = 0;
+  const nextReach = nextStep | 0;
+  let slope = 0;
+  let bend = 0;
+  let nextSlope = 0;
+  let nextBend = 0;
   for (let y = top; y < bottom; y++) {
     // A chessboard's half of the pixels judges as well as all of them.
     for (let i = (y * width + left + (y & 1)) | 0, end = (y * width + right) | 0; i < end; i = (i + 2) | 0) {
-      const a = greys[(i - reach) | 0]!;
-      const b = greys[(i + reach) | 0]!;
-      const slope = a - b;
-      const bend = a + b - 2 * greys[i]!;
-      const slopeSquared = Math.imul(slope, slope);
-      const bendSquared = Math.imul(bend, bend);
-      if (slopeSquared > steepest) steepest = slopeSquared;
-      if (bendSquared > mostBent) mostBent = bendSquared;
+      const twice = greys[i]! << 1;
+      let a = greys[(i - reach) | 0]!;
+      let b = greys[(i + reach) | 0]!;
+      slope = orSquare(slope, a - b);
+      bend = orSquare(bend, a + b - twice);
+      a = greys[(i - nextReach) | 0]!;
+      b = greys[(i + nextReach) | 0]!;
+      nextSlope = orSquare(nextSlope, a - b);
+      nextBend = orSquare(nextBend, a + b - twice);
     }
   }
-  edges.slopes.push(Math.sqrt(steepest));
-  edges.bends.push(Math.sqrt(mostBent));
+  edges.slopes.push(Math.sqrt(slope), Math.sqrt(nextSlope));
+  edges.bends.push(Math.sqrt(bend), Math.sqrt(nextBend));
+}
+
+function orSquare(largest: number, value: number): number {
+  const square = Math.imul(value, value);
+  return square > largest ? square : largest;
 }
 
 function edgesOf(image: GreyImage, tiles: Cell[]): Edges {
@@ -135,7 +148,7 @@ function edgesOf(image: GreyImage, tiles: Cell[]): Edges {
       top: Math.max(top, LONGEST_STEP),
       bottom: Math.min(bottom, image.height - LONGEST_STEP),
     };
-    for (const step of steps) addEdge(image, inner, step, edges);
+    for (let i = 0; i < steps.length; i += 2) addEdges(image, inner, steps[i]!, steps[i + 1]!, edges);
   }
   return edges;
 }
