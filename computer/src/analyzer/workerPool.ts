@@ -58,6 +58,8 @@ export function createWorkerPool(filename: string): WorkerPool {
       taskQueue: rendersFirst(),
       stricterFIFO: true,
       recordTiming: false,
+      // Left alone, each thread's grows to 48 MB in the course of a long scan, and is no quicker.
+      resourceLimits: { maxYoungGenerationSizeMb: 24 },
     });
     const started: Started = { threads };
     const fail = (error: unknown): void => {
