@@ -1,4 +1,4 @@
-import pMap from 'p-map';
+import { pMapIterable } from 'p-map';
 import type { PhotoRef } from '../model/photo';
 import type { Ports } from '../ports';
 import { inBatches } from '../work/collections';
@@ -21,9 +21,12 @@ export async function recall(
 ): Promise<Findings> {
   const findings: Findings = new Map();
   const pace = pacer(signal);
-  async function read(batch: readonly PhotoRef[]): Promise<void> {
-    const records = await cache.getMany(batch.map((photo) => photo.assetId));
-    await pace();
+  const reads = pMapIterable(
+    inBatches(photos, READ_AT_ONCE),
+    async (batch) => ({ batch, records: await cache.getMany(batch.map((photo) => photo.assetId)) }),
+    { concurrency: READS_UNDER_WAY },
+  );
+  for await (const { batch, records } of reads) {
     const tooSmall: PhotoRef[] = [];
     batch.forEach((photo, i) => {
       const record = records[i];
@@ -36,8 +39,8 @@ export async function recall(
       const improved = new Set(await analyzer.withBetterPreview(tooSmall.map((photo) => photo.assetId)));
       for (const photo of tooSmall) if (improved.has(photo.assetId)) findings.delete(photo);
     }
+    await pace();
   }
-  await pMap(inBatches(photos, READ_AT_ONCE), read, { concurrency: READS_UNDER_WAY });
   return findings;
 }
 
