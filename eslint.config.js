@@ -10,6 +10,11 @@ const standIns = {
   message: 'Stand-ins are chosen by a setting, never imported.',
 };
 const crossing = { regex: '^(\\.\\./)+(app|computer|core)/', message: 'Only @photo-cleaner/core crosses packages.' };
+const bareList = {
+  regex: '^@shopify/flash-list$',
+  importNames: ['FlashList'],
+  message: 'A bare FlashList can throw when its data shrinks. Use ui/List.',
+};
 const forbid = (...patterns) => ({
   'no-restricted-imports': ['error', { patterns: [standIns, crossing, ...patterns] }],
 });
@@ -30,5 +35,6 @@ export default defineConfig([
   },
   { files: ['core/src/**'], rules: forbid(node, native) },
   { files: ['computer/src/**'], rules: forbid(native) },
-  { files: ['app/src/**', 'app/modules/**'], rules: forbid(node) },
+  { files: ['app/src/**', 'app/modules/**'], rules: forbid(node, bareList) },
+  { files: ['app/src/ui/List.tsx'], rules: forbid(node) },
 ]);

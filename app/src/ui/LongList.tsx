@@ -1,16 +1,16 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactNode, type RefObject } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { List, type ListProps } from './List';
 
 const FIRST_ITEMS = 200;
 
-interface LongListProps<Item> extends Omit<FlashListProps<Item>, 'horizontal' | 'onLoad' | 'onScroll'> {
+interface LongListProps<Item> extends Omit<ListProps<Item>, 'horizontal' | 'onLoad' | 'onScroll'> {
   data: readonly Item[];
-  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 /**
- * A FlashList that can be scrolled far in one move. FlashList guesses 200 points a row and corrects only the next 250
+ * A list that can be scrolled far in one move. FlashList guesses 200 points a row and corrects only the next 250
  * rows, which leaves a blank stretch after shorter ones. So most items wait until some have been measured, and a
  * scroll that still lands on nothing moves to the item that it aimed at.
  */
@@ -27,7 +27,5 @@ export function LongList<Item>({ data, ref, ...props }: LongListProps<Item>): Re
     void listRef.current?.scrollToIndex({ index, animated: false });
   }
 
-  return (
-    <FlashList {...props} ref={listRef} data={items} onLoad={() => setIsMeasured(true)} onScroll={leaveBlankStretch} />
-  );
+  return <List {...props} ref={listRef} data={items} onLoad={() => setIsMeasured(true)} onScroll={leaveBlankStretch} />;
 }

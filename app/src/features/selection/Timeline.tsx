@@ -1,11 +1,11 @@
 import type { AssetId } from '@photo-cleaner/core/model/photo';
 import type { Chapter } from '@photo-cleaner/core/trips/chapters';
 import { groupBy } from '@photo-cleaner/core/work/collections';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { figure } from '../../ui/figure';
+import { List } from '../../ui/List';
 import { LARGEST_TEXT_SCALE, Text } from '../../ui/Text';
 import { motion, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -91,7 +91,7 @@ export function Timeline({ story, chosen, width, onPress }: TimelineProps): Reac
 
   return (
     <View role="group" aria-label={strings.timeline.label} style={{ height: size.height }}>
-      <FlashList
+      <List
         horizontal
         contentContainerStyle={MARGINS}
         data={story.chapters}

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Mosaic } from '../../ui/Mosaic';
+import { List } from '../../ui/List';
 import { Text } from '../../ui/Text';
 import { radius, sizes, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -72,7 +72,7 @@ export function OfferGrid({ label, shape, offers, chosen, onChoose, header }: Of
   const card = { width: (width - 2 * margin) / columns, aspectRatio: SHAPES[shape].aspectRatio };
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
-      <FlashList
+      <List
         data={offers}
         extraData={chosen}
         numColumns={columns}

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Crown from 'lucide-react-native/icons/crown';
 import Square from 'lucide-react-native/icons/square';
@@ -6,6 +6,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePhotos } from '../../state/usePhotos';
 import { Icon } from '../../ui/Icon';
+import { List } from '../../ui/List';
 import { radius, space, themedStyles } from '../../ui/theme';
 import { Thumbnail } from '../../ui/Thumbnail';
 import { ToolButton } from '../../ui/ToolButton';
@@ -54,7 +55,7 @@ export function Filmstrip({ stage }: { stage: StageControl }): ReactNode {
   return (
     <View style={styles.strip}>
       <View role="radiogroup" aria-label={strings.frames} style={[styles.frames, { width: frames.length * SIDE }]}>
-        <FlashList
+        <List
           ref={list}
           horizontal
           data={frames}
