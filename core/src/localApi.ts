@@ -1,8 +1,8 @@
 import type { AssetId, PhotoRef } from './model/photo';
 import type { Analyzer, ByteCache, Listing, Look, PhotoLibrary, Progress, Storage } from './ports';
 
-// How the app in a browser talks to the local process. A call is a POST to /api/NAME of its arguments in
-// MessagePack; the answer is a stream of frames, of which the last is the result or the error.
+// How the app in a browser talks to the local process. A call is a POST to /api/NAME of its arguments, one
+// after another, in MessagePack; the answer is a stream of frames, of which the last is the result or the error.
 
 export interface LocalApi extends Omit<PhotoLibrary, 'list' | 'delete'> {
   describe(): Promise<{ libraryName: string; revision: number; concurrency: number }>;
@@ -16,7 +16,7 @@ export interface LocalApi extends Omit<PhotoLibrary, 'list' | 'delete'> {
   clearCache: ByteCache['clear'];
   storedKeys: Storage['keys'];
   readStored: Storage['read'];
-  writeStored: Storage['write'];
+  writeStored(key: string, ...partsOfText: string[]): Promise<void>;
   removeStored: Storage['remove'];
   /** Gives the address of a zip of these photos. */
   prepareZip(ids: readonly AssetId[]): Promise<string>;

@@ -4,6 +4,7 @@ import { localAnalyzer } from './browser/localAnalyzer';
 import { localLibrary } from './browser/localLibrary';
 import { PhotoImage } from './browser/PhotoImage';
 import { share } from './browser/share';
+import { storage } from './browser/storage';
 import type { PhotoAccess, Platform } from './types';
 
 /** Starting the program on a folder is the permission, so there is nothing to ask or manage. */
@@ -35,12 +36,7 @@ export async function createPlatform(): Promise<Platform> {
     library: localLibrary(announceChange),
     analyzer: localAnalyzer(analyzer),
     cache: { getMany: localCall('readCache'), putMany: localCall('writeCache'), clear: localCall('clearCache') },
-    storage: {
-      keys: localCall('storedKeys'),
-      read: localCall('readStored'),
-      write: localCall('writeStored'),
-      remove: localCall('removeStored'),
-    },
+    storage,
     store: null,
     access: folderAccess,
     PhotoImage,

@@ -1,4 +1,4 @@
-import { decode, encode } from '@msgpack/msgpack';
+import { decodeMulti, encode } from '@msgpack/msgpack';
 import type { Frame, LocalApi, Update } from '@photo-cleaner/core/localApi';
 import { inBatches } from '@photo-cleaner/core/work/collections';
 import { messageOf } from '@photo-cleaner/core/work/errors';
@@ -32,7 +32,7 @@ const ARGUMENTS: { [Name in keyof LocalApi]: z.ZodType<Parameters<LocalApi[Name]
   clearCache: nothing,
   storedKeys: nothing,
   readStored: z.tuple([text]),
-  writeStored: z.tuple([text, text]),
+  writeStored: z.tuple([text], text),
   removeStored: z.tuple([text]),
   prepareZip: z.tuple([texts]),
   adoptDropped: z.tuple([texts]),
@@ -67,7 +67,7 @@ function localApi(workspace: Workspace, zips: ZipDownloads, send: (update: Updat
     },
     storedKeys: storage.keys,
     readStored: storage.read,
-    writeStored: storage.write,
+    writeStored: (key, ...parts) => storage.write(key, parts.join('')),
     removeStored: storage.remove,
     prepareZip: zips.prepare,
     adoptDropped: library.adopt,
@@ -78,7 +78,7 @@ function argumentsOf(name: keyof LocalApi, body: ArrayBuffer): unknown[] | undef
   try {
     // No list or text can be longer than the bytes that hold it, whatever length it claims.
     const most = body.byteLength;
-    return ARGUMENTS[name].parse(decode(body, { maxArrayLength: most, maxMapLength: most }));
+    return ARGUMENTS[name].parse([...decodeMulti(body, { maxArrayLength: most, maxMapLength: most })]);
   } catch {
     return undefined;
   }
@@ -92,6 +92,8 @@ export function apiHandler(workspace: Workspace, zips: ZipDownloads): Handler {
     if (!values) return context.text('The request is not well formed.', 400);
 
     context.header('Content-Type', 'application/vnd.msgpack');
+    // Else Chromium takes in a long answer as fast as it comes, and holds the screen to do so.
+    context.header('Cache-Control', 'no-store');
     return stream(context, async (answer) => {
       const send = (frame: Frame): Promise<unknown> => answer.write(encode(frame));
       const call = localApi(workspace, zips, (update) => void send(update))[name] as (

@@ -23,7 +23,8 @@ export function clientOf(url: string) {
   }
 
   async function call(name: string, ...values: unknown[]) {
-    const last = [...decodeMulti((await send(`/api/${name}`, { body: encode(values) })).body)].at(-1);
+    const body = Buffer.concat(values.map((value) => encode(value)));
+    const last = [...decodeMulti((await send(`/api/${name}`, { body })).body)].at(-1);
     if (last.error) throw new Error(last.error);
     return last.result;
   }

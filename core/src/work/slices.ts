@@ -1,10 +1,8 @@
-import { nextTurn } from './nextTurn';
+import { nextTurn, SLICE_MS } from './nextTurn';
 
 /** Long work, written to `yield` every few milliseconds so that the screen can be drawn in between. */
 export type Work<Result> = Generator<void, Result, void>;
 
-/** Leaves room, within the 50 ms that feel instant, for a garbage collection of a large library. */
-const SLICE_MS = 12;
 const SORTED_AT_ONCE = 512;
 
 export class Cancelled extends Error {

@@ -21,12 +21,23 @@ async function* framesOf(response: Response): AsyncGenerator<Frame> {
   }
 }
 
+/** A page that is closing has no later turn, so a hidden one does not pause. */
+async function bodyOf(values: readonly unknown[]): Promise<Blob> {
+  const pace = pacer();
+  const parts: Blob[] = [];
+  for (const value of values) {
+    if (parts.length > 1 && !document.hidden) await pace();
+    parts.push(new Blob([encode(value)]));
+  }
+  return new Blob(parts);
+}
+
 export async function callLocal<Name extends keyof LocalApi>(
   name: Name,
   values: Parameters<LocalApi[Name]>,
   onUpdate?: (update: Update) => void,
 ): Promise<Awaited<ReturnType<LocalApi[Name]>>> {
-  const body = new Blob([encode(values)]);
+  const body = await bodyOf(values);
   const keepalive = name === 'writeStored' && document.hidden && body.size < KEEPALIVE_BYTES;
   const response = await fetchLocal(`/api/${name}`, { method: 'POST', body, keepalive });
   const pace = pacer();
