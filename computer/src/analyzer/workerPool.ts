@@ -1,11 +1,10 @@
 import { messageOf } from '@photo-cleaner/core/work/errors';
 import { availableParallelism, totalmem } from 'node:os';
 import type { Piscina } from 'piscina';
+import { LIGHT_TASKS_A_THREAD, rendersFirst, sharingWhenLight } from './scheduling';
 import type * as worker from './worker';
 
 type Tasks = typeof worker;
-type TaskQueue = Piscina['options']['taskQueue'];
-type Queued = Parameters<TaskQueue['push']>[0] & { name?: string };
 
 const BYTES_A_THREAD = 512e6;
 export const THREADS = Math.max(1, Math.min(availableParallelism(), Math.floor(totalmem() / BYTES_A_THREAD)));
@@ -17,29 +16,16 @@ export interface WorkerPool {
   run<Name extends keyof Tasks>(
     name: Name,
     task: Parameters<Tasks[Name]>[0],
+    isLight?: boolean,
   ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
   /** Waits for the tasks that were handed in. */
   close(): Promise<void>;
 }
 
-/** Someone is looking at an empty tile, so pictures go before analyses. */
-function rendersFirst(): TaskQueue {
-  const renders: Queued[] = [];
-  const analyses: Queued[] = [];
-  const lineOf = (task: Queued): Queued[] => (task.name === 'render' ? renders : analyses);
-  return {
-    get size(): number {
-      return renders.length + analyses.length;
-    },
-    shift: () => renders.shift() ?? analyses.shift() ?? null,
-    push: (task) => lineOf(task).push(task),
-    unshift: (task) => lineOf(task).unshift(task),
-    remove: (task) => lineOf(task).splice(lineOf(task).indexOf(task), 1),
-  };
-}
-
 interface Started {
   threads: Piscina;
+  /** The key under which Piscina shows a task's options to its balancer. */
+  optionsKey: symbol;
   failure?: PoolFailure;
 }
 
@@ -49,6 +35,7 @@ export function createWorkerPool(filename: string): WorkerPool {
 
   async function start(): Promise<Started> {
     const { default: Piscina } = await import('piscina');
+    const optionsKey = Piscina.queueOptionsSymbol;
     const threads = new Piscina({
       filename,
       name: 'ready',
@@ -56,12 +43,14 @@ export function createWorkerPool(filename: string): WorkerPool {
       minThreads: THREADS,
       maxThreads: THREADS,
       taskQueue: rendersFirst(),
+      concurrentTasksPerWorker: LIGHT_TASKS_A_THREAD,
+      loadBalancer: sharingWhenLight((task) => Boolean(Reflect.get(task, optionsKey)?.isLight)),
       stricterFIFO: true,
       recordTiming: false,
       // Left alone, each thread's grows to 48 MB in the course of a long scan, and is no quicker.
       resourceLimits: { maxYoungGenerationSizeMb: 24 },
     });
-    const started: Started = { threads };
+    const started: Started = { threads, optionsKey };
     const fail = (error: unknown): void => {
       if (started.failure) return;
       started.failure = new PoolFailure(`The analyser could not run (${messageOf(error)}).`);
@@ -74,10 +63,12 @@ export function createWorkerPool(filename: string): WorkerPool {
   }
 
   return {
-    async run(name, task) {
+    async run(name, task, isLight = false) {
       const started = await (starting ??= start());
       if (started.failure) throw started.failure;
-      return started.threads.run(task, { name }).catch((error: unknown) => Promise.reject(started.failure ?? error));
+      return started.threads
+        .run({ ...task, [started.optionsKey]: { isLight } }, { name })
+        .catch((error: unknown) => Promise.reject(started.failure ?? error));
     },
     async close() {
       const closing = starting;

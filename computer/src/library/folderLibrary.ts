@@ -38,6 +38,7 @@ interface SeenFiles {
   paths: string[];
   shownPath: string;
   format: ImageFile['format'] | undefined;
+  pixels: number | undefined;
 }
 
 const HASHED_AT_ONCE = 4;
@@ -62,7 +63,13 @@ export function openFolderLibrary({
   function remember(items: readonly Item[]): void {
     for (const item of items) {
       const paths = ownFiles(item).map(({ path }) => path);
-      lastSeen.set(item.main.path, { paths, shownPath: item.shown.path, format: item.shown.facts.format });
+      const { format, width, height } = item.shown.facts;
+      lastSeen.set(item.main.path, {
+        paths,
+        shownPath: item.shown.path,
+        format,
+        pixels: width && height && width * height,
+      });
     }
   }
 
@@ -132,7 +139,7 @@ export function openFolderLibrary({
 
     async imageFile(id) {
       const [seen] = await recall([id]);
-      return seen?.format ? { path: absolute(seen.shownPath), format: seen.format } : null;
+      return seen?.format ? { path: absolute(seen.shownPath), format: seen.format, pixels: seen.pixels } : null;
     },
 
     async filesOf(id) {

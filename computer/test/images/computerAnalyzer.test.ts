@@ -80,15 +80,44 @@ describe('the analyser on a computer', () => {
   });
 });
 
-describe('when workers fail', () => {
-  async function analyzerOn(source: string) {
-    const worker = join(await temporaryFolder(), 'worker.mjs');
-    await writeAnyFile(worker, source);
-    const failing = createComputerAnalyzer(async (path) => ({ path, format: 'standard' }), worker);
-    onTestFinished(() => failing.close());
-    return failing;
-  }
+async function analyzerOn(source: string, kinds: Record<string, Partial<ImageFile>> = {}) {
+  const worker = join(await temporaryFolder(), 'worker.mjs');
+  await writeAnyFile(worker, source);
+  const made = createComputerAnalyzer(async (path) => ({ path, format: 'standard', ...kinds[path] }), worker);
+  onTestFinished(() => made.close());
+  return made;
+}
 
+it('lets two ordinary photos share a thread, and gives a HEIC or a huge photo one to itself', async () => {
+  const kinds = {
+    ordinary: { pixels: 12e6 },
+    huge: { pixels: 200e6 },
+    unsized: {},
+    heic: { format: 'heic', pixels: 12e6 },
+  } as const;
+  const watching = await analyzerOn(
+    `const running = new Set();
+     export const ready = () => {};
+     export async function analyze({ file }) {
+       running.add(file);
+       const together = [...running].map(({ path }) => path).join(' and ');
+       await new Promise((done) => setTimeout(done, 50));
+       running.delete(file);
+       return together;
+     }`,
+    kinds,
+  );
+  const ids = [
+    ...Array(THREADS * 6).fill('ordinary'),
+    ...Array(THREADS * 2)
+      .fill(Object.keys(kinds))
+      .flat(),
+  ];
+  const seen = new Set(await Promise.all(ids.map((id) => watching.analyze(id, 'quick'))));
+  expect([...seen].sort()).toEqual(['heic', 'huge', 'ordinary', 'ordinary and ordinary', 'unsized']);
+});
+
+describe('when workers fail', () => {
   it('skips each photo that crashed one, for now, and goes on', async () => {
     const failing = await analyzerOn(`export const ready = () => {};
        export const analyze = ({ file }) => file.path === 'bad' ? process.exit(1) : { sharpness: 1 };`);

@@ -76,7 +76,10 @@ describe('what a listing reads', () => {
     await folder.file('empty.jpg', '');
     await folder.file('text.jpg', 'Not found');
     expect(await folder.ids()).toEqual(['jpeg.heic', 'png.jpeg', '東京 🌸.JpG']);
-    expect(await folder.library.imageFile('jpeg.heic')).toEqual({ path: folder.at('jpeg.heic'), format: 'standard' });
+    expect(await folder.library.imageFile('jpeg.heic')).toMatchObject({
+      path: folder.at('jpeg.heic'),
+      format: 'standard',
+    });
     expect(await folder.causes()).toEqual({
       'empty.jpg': 'The file is empty.',
       'text.jpg': 'The file is not a picture in a supported format.',

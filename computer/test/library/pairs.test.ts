@@ -69,7 +69,11 @@ it.each(['dng', 'orf', 'raf', 'cr3'])(
     await folder.file(`b.${ending}`, await rawFile(ending, '2019-03-03T10:00:00'));
     expect((await folder.listed('a.jpg')).mediaSubtype).toEqual(['raw']);
     expect(await folder.partsOf('a.jpg')).toEqual(['a.jpg', `a.${ending}`]);
-    expect(await folder.library.imageFile('a.jpg')).toEqual({ path: folder.at('a.jpg'), format: 'standard' });
+    expect(await folder.library.imageFile('a.jpg')).toEqual({
+      path: folder.at('a.jpg'),
+      format: 'standard',
+      pixels: 64 * 48,
+    });
     expect(await folder.library.read([`a.${ending}`])).toEqual([]);
     expect(await folder.partsOf('b.jpg')).toEqual(['b.jpg']);
   },
