@@ -92,8 +92,8 @@ export function apiHandler(workspace: Workspace, zips: ZipDownloads): Handler {
     if (!values) return context.text('The request is not well formed.', 400);
 
     context.header('Content-Type', 'application/vnd.msgpack');
-    // Else Chromium takes in a long answer as fast as it comes, and holds the screen to do so.
-    context.header('Cache-Control', 'no-store');
+    // Else Chromium takes in this long answer as fast as it comes, and holds the screen to do so.
+    if (name === 'list') context.header('Cache-Control', 'no-store');
     return stream(context, async (answer) => {
       const send = (frame: Frame): Promise<unknown> => answer.write(encode(frame));
       const call = localApi(workspace, zips, (update) => void send(update))[name] as (
