@@ -92,14 +92,14 @@ function tonesOf(image: GreyImage, tiles: Cell[]): Tones {
   const medians: number[] = [];
   const brightest: number[] = [];
   const counts = new Int32Array(256);
-  tiles.forEach((tile) => {
+  for (const tile of tiles) {
     countGreys(image, tile, counts);
     for (let grey = 0; grey < 256; grey++) histogram[(grey * TONES) >> 8]! += counts[grey]!;
     const area = (tile.right - tile.left) * (tile.bottom - tile.top);
     darkest.push(greyAtRank(counts, 0));
     medians.push(greyAtRank(counts, area >> 1));
     brightest.push(greyAtRank(counts, area - 1));
-  });
+  }
   return { histogram, darkest, medians, brightest };
 }
 

@@ -1,5 +1,5 @@
 import { printFrom } from '@photo-cleaner/core/likeness/distance';
-import { toSquare } from '@photo-cleaner/core/likeness/pixels';
+import { meanOf, toSquare } from '@photo-cleaner/core/likeness/pixels';
 import { FEATURE_SIDE, outlineOf, paletteOf, textureOf } from './printFeatures';
 import type { RgbImage } from './rgbImage';
 
@@ -12,7 +12,7 @@ const PLAINNESS = { perBin: 55, most: 0.6 };
 export function printOf({ data, width, height }: RgbImage): Int8Array {
   const square = toSquare(data, width, height, FEATURE_SIDE);
   const palette = paletteOf(square);
-  const filledBins = palette.reduce((sum, value) => sum + value) ** 2;
+  const filledBins = (meanOf(palette) * palette.length) ** 2;
   const plainness = Math.min(PLAINNESS.most, PLAINNESS.perBin / filledBins);
   return printFrom([palette, outlineOf(square), textureOf(square)], { scale: SCALE, plainness });
 }

@@ -17,13 +17,11 @@ const SMALLEST_SUBJECT = 0.01;
 
 /** The box around the colours that are rare along the frame's border, or null where nothing stands out. */
 export function salientBoxOf({ thumbnail }: PixelMeasurements): Box | null {
-  const salient = CELLS.map(({ at, x, y }) => {
-    return {
-      x,
-      y,
-      weight: ramp(shareOfBorderLike(at, thumbnail), SHARE_OF_BORDER.background, SHARE_OF_BORDER.subject),
-    };
-  }).filter(({ weight }) => weight > 0);
+  const salient: { x: number; y: number; weight: number }[] = [];
+  for (const { at, x, y } of CELLS) {
+    const weight = ramp(shareOfBorderLike(at, thumbnail), SHARE_OF_BORDER.background, SHARE_OF_BORDER.subject);
+    if (weight > 0) salient.push({ x, y, weight });
+  }
   const total = sumOf(salient, ({ weight }) => weight);
   if (total < SMALLEST_SUBJECT * CELLS.length) return null;
 
