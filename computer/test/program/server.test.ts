@@ -1,5 +1,7 @@
 import { encode } from '@msgpack/msgpack';
+import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { beforeAll, expect, it } from 'vitest';
@@ -71,6 +73,21 @@ it('refuses a malformed call, an unknown one, and one over the size limit before
   expect(await statusOf('/api/writeStored', Buffer.concat([encode('key'), encode('text').subarray(0, 3)]))).toBe(400);
   expect(await statusOf('/api/constructor', encode([]))).toBe(404);
   expect(await statusOf('/api/read', encode([]), { 'content-length': 129e6 })).toBe(413);
+});
+
+it('keeps the stored text when a write is cut off between two of its parts', async () => {
+  await client.call('writeStored', 'sweep.cut', 'as it was');
+  const sent = Buffer.concat([encode('sweep.cut'), encode('the first part')]);
+  const head = [
+    'POST /api/writeStored HTTP/1.1',
+    `Host: 127.0.0.1:${port}`,
+    `Cookie: photo-cleaner-${port}=${client.token}`,
+    `Content-Length: ${sent.length + encode('the second').length}`,
+  ];
+  const socket = connect(Number(port), '127.0.0.1').resume();
+  await once(socket.end(Buffer.concat([Buffer.from(`${head.join('\r\n')}\r\n\r\n`), sent])), 'close');
+  await client.call('writeStored', 'sweep.later', 'gives the first write time to land');
+  expect(await client.call('readStored', 'sweep.cut')).toBe('as it was');
 });
 
 it("takes a dropped file for the library's own photo, or else works on a copy of it", async () => {
