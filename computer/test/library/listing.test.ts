@@ -76,9 +76,10 @@ describe('what a listing reads', () => {
     await folder.file('empty.jpg', '');
     await folder.file('text.jpg', 'Not found');
     expect(await folder.ids()).toEqual(['jpeg.heic', 'png.jpeg', '東京 🌸.JpG']);
-    expect(await folder.library.imageFile('jpeg.heic')).toMatchObject({
+    expect(await folder.library.imageFile('jpeg.heic')).toEqual({
       path: folder.at('jpeg.heic'),
       format: 'standard',
+      pixels: 64 * 48,
     });
     expect(await folder.causes()).toEqual({
       'empty.jpg': 'The file is empty.',
