@@ -3,7 +3,7 @@ import type { AssetId } from '@photo-cleaner/core/model/photo';
 import type { Analyzer } from '@photo-cleaner/core/ports';
 import { SCORING_REVISION } from '@photo-cleaner/core/scoring/score';
 import { builtPath } from '../builtPath';
-import { isLight, type ImageFile } from '../images/imageFile';
+import type { ImageFile } from '../images/imageFile';
 import { LIGHT_TASKS_A_THREAD } from './scheduling';
 import { GONE, unanalysable } from './unanalysable';
 import { createWorkerPool, PoolFailure, THREADS } from './workerPool';
@@ -42,7 +42,7 @@ export function createComputerAnalyzer(
       const cancelled = cancelledFlag;
       try {
         const file = await imageFile(id);
-        return file ? await pool.run('analyze', { file, look, cancelled }, isLight(file)) : GONE;
+        return file ? await pool.run('analyze', { file, look, cancelled }) : GONE;
       } catch (error) {
         if (error instanceof PoolFailure) throw error;
         return unanalysable(error);
@@ -52,7 +52,7 @@ export function createComputerAnalyzer(
     async render(id, longerSide) {
       const file = await imageFile(id);
       if (!file) throw new Error(GONE.cause);
-      return pool.run('render', { file, longerSide }, isLight(file));
+      return pool.run('render', { file, longerSide });
     },
 
     warmUp() {

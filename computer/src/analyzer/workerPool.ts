@@ -1,6 +1,7 @@
 import { messageOf } from '@photo-cleaner/core/work/errors';
 import { availableParallelism, totalmem } from 'node:os';
 import type { Piscina } from 'piscina';
+import { isLight } from '../images/imageFile';
 import { LIGHT_TASKS_A_THREAD, rendersFirst, sharingWhenLight } from './scheduling';
 import type * as worker from './worker';
 
@@ -16,7 +17,6 @@ export interface WorkerPool {
   run<Name extends keyof Tasks>(
     name: Name,
     task: Parameters<Tasks[Name]>[0],
-    isLight?: boolean,
   ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
   /** Waits for the tasks that were handed in. */
   close(): Promise<void>;
@@ -63,11 +63,12 @@ export function createWorkerPool(filename: string): WorkerPool {
   }
 
   return {
-    async run(name, task, isLight = false) {
+    async run(name, task) {
       const started = await (starting ??= start());
       if (started.failure) throw started.failure;
+      const options = { isLight: task !== undefined && isLight(task.file) };
       return started.threads
-        .run({ ...task, [started.optionsKey]: { isLight } }, { name })
+        .run({ ...task, [started.optionsKey]: options }, { name })
         .catch((error: unknown) => Promise.reject(started.failure ?? error));
     },
     async close() {
